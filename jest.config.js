@@ -1,0 +1,64 @@
+const ESM_PACKAGES = ['@formatjs', '@orpc', 'jose', 'rou3']
+const REACT_NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@bugsnag',
+  '@expo',
+  '@lodev09',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'expo',
+  'heroui-native',
+  'standard-navigation',
+  'uniwind'
+]
+
+const moduleNameMapper = {
+  '^@/(assets|test)/(.*)$': '<rootDir>/$1/$2',
+  '^@/(.*)$': '<rootDir>/src/$1'
+}
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    moduleNameMapper,
+    testEnvironment: 'node',
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${[...ESM_PACKAGES, 'expo/virtual'].join('|')}))`
+    ]
+  }
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/__tests__/*.test.tsx'],
+    moduleNameMapper,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')}))`
+    ]
+  }
+}
+
+const projectsByLevel = {
+  unit: [
+    createNodeProject('node', [
+      '**/__tests__/*.test.ts',
+      '!**/*.integration.test.ts'
+    ]),
+    createPhoneProject('ios'),
+    createPhoneProject('android')
+  ],
+  integration: [
+    createNodeProject('integration', ['**/__tests__/*.integration.test.ts'])
+  ]
+}
+
+module.exports = {
+  projects: projectsByLevel[process.env.TEST_LEVEL ?? 'unit'],
+  testTimeout: 60_000
+}
