@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store'
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  deleteItem(key: string): Promise<void>
+}
+
+export const deviceSecureStorage: SecureStorage = {
+  getItem: SecureStore.getItemAsync,
+  setItem: SecureStore.setItemAsync,
+  deleteItem: SecureStore.deleteItemAsync
+}
