@@ -1,0 +1,1 @@
+export const FAKE_SERVER_PORT = 8787
