@@ -1,0 +1,44 @@
+import type { SurfaceHold } from '@/lib/geometry/wall-layout'
+import {
+  type HoldsByRole,
+  listSequenceHolds
+} from '@/lib/grading/holds-by-role'
+
+const MIN_FOOT_DROP_M = 0.4
+export const IDEAL_FOOT_DROP_M = 0.95
+const MAX_FOOT_DROP_M = 1.5
+export const MAX_FOOT_SIDE_OFFSET_M = 0.9
+
+/** Returns whether a climber can stand on `foot` while holding `hand`. */
+export function isSupporting(foot: SurfaceHold, hand: SurfaceHold): boolean {
+  const dropM = hand.positionM.y - foot.positionM.y
+  return (
+    dropM >= MIN_FOOT_DROP_M &&
+    dropM <= MAX_FOOT_DROP_M &&
+    Math.abs(hand.positionM.x - foot.positionM.x) <= MAX_FOOT_SIDE_OFFSET_M
+  )
+}
+
+/** Returns the holds that need a foot: the highest start hold and the hand holds. */
+export function listLoadedHolds({ start, hand }: HoldsByRole): SurfaceHold[] {
+  const highestStart = start.reduce((first, second) =>
+    second.positionM.y > first.positionM.y ? second : first
+  )
+  return [highestStart, ...hand]
+}
+
+/** Feet may use every hold of the problem. */
+export function listUnsupportedHolds(holds: HoldsByRole): SurfaceHold[] {
+  const footholds = holds.foot.concat(listSequenceHolds(holds))
+  return listLoadedHolds(holds).filter(
+    hand => !footholds.some(foot => isSupporting(foot, hand))
+  )
+}
+
+/** Returns the number of foot-only holds that support no start or hand hold. */
+export function countUnusableFeet({ start, hand, foot }: HoldsByRole): number {
+  const handHolds = start.concat(hand)
+  return foot.filter(
+    footHold => !handHolds.some(hold => isSupporting(footHold, hold))
+  ).length
+}

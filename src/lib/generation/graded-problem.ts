@@ -1,0 +1,48 @@
+import {
+  clampGrade,
+  getMeanDifficulty,
+  getUnclampedGrade
+} from '@/lib/grading/grade-formula'
+import {
+  type HoldsByRole,
+  listSequenceHolds
+} from '@/lib/grading/holds-by-role'
+import { getMoveOrder, type MoveOrder } from '@/lib/grading/move-order'
+
+export interface GradedProblem {
+  /** Start, hand and end holds are listed in climbing order. */
+  holds: HoldsByRole
+  moveOrder: MoveOrder
+  unclampedGrade: number
+}
+
+export function gradeProblem(
+  baseGrade: number,
+  holds: HoldsByRole
+): GradedProblem {
+  const moveOrder = getMoveOrder(holds)
+  const meanDifficulty = getMeanDifficulty(listSequenceHolds(holds))
+  const unclampedGrade = getUnclampedGrade(baseGrade, meanDifficulty, moveOrder)
+  return { holds, moveOrder, unclampedGrade }
+}
+
+/** Positive when `problem` is harder than `targetGrade`. */
+export function getGradeError(
+  problem: GradedProblem,
+  targetGrade: number
+): number {
+  return clampGrade(problem.unclampedGrade) - targetGrade
+}
+
+/** Also true while either role has no hold. */
+export function isEndAboveStart({
+  start,
+  end
+}: Pick<HoldsByRole, 'start' | 'end'>): boolean {
+  return (
+    start.length === 0 ||
+    end.every(endHold =>
+      start.some(hold => hold.positionM.y < endHold.positionM.y)
+    )
+  )
+}

@@ -1,0 +1,83 @@
+import type { Point } from '@/data/shared/wall'
+import type { SurfaceHold } from '@/lib/geometry/wall-layout'
+import type { SlicedTask } from '@/lib/scheduling/sliced-task'
+
+export interface ReachGraph {
+  /** Returns the holds within reach of `hold`, itself included, lowest first. */
+  getNeighbors(hold: SurfaceHold): SurfaceHold[]
+}
+
+/** Neighbours are computed on demand, since the full graph grows quadratically. */
+export function createReachGraph(
+  sortedHolds: SurfaceHold[],
+  reachM: number
+): ReachGraph {
+  const neighborsByHold = new Map<SurfaceHold, SurfaceHold[]>()
+  return {
+    getNeighbors(hold) {
+      let neighbors = neighborsByHold.get(hold)
+      if (!neighbors) {
+        neighbors = findHoldsInRadius(sortedHolds, hold.positionM, reachM)
+        neighborsByHold.set(hold, neighbors)
+      }
+      return neighbors
+    }
+  }
+}
+
+/** Searches depth-first, highest hold first, so a connected wall costs a few steps. */
+export function* hasRoute(
+  graph: ReachGraph,
+  sourceHolds: SurfaceHold[],
+  targetHolds: SurfaceHold[]
+): SlicedTask<boolean> {
+  const targets = new Set(targetHolds)
+  const visited = new Set(sourceHolds)
+  const stack = [...sourceHolds]
+  for (let hold = stack.pop(); hold; hold = stack.pop()) {
+    if (targets.has(hold)) return true
+    for (const neighbor of graph.getNeighbors(hold)) {
+      if (visited.has(neighbor)) continue
+      visited.add(neighbor)
+      stack.push(neighbor)
+    }
+    yield 0
+  }
+  return false
+}
+
+/** `sortedHolds` and the result are sorted by height, lowest first. */
+export function findHoldsInRadius(
+  sortedHolds: SurfaceHold[],
+  { x, y }: Point,
+  radiusM: number
+): SurfaceHold[] {
+  const holds: SurfaceHold[] = []
+  // The hottest loop of the search: it avoids calls and square roots.
+  for (
+    let index = findHeightIndex(sortedHolds, y - radiusM);
+    index < sortedHolds.length;
+    index++
+  ) {
+    const { positionM } = sortedHolds[index]
+    const deltaX = positionM.x - x
+    const deltaY = positionM.y - y
+    if (deltaY > radiusM) break
+    if (deltaX * deltaX + deltaY * deltaY <= radiusM * radiusM) {
+      holds.push(sortedHolds[index])
+    }
+  }
+  return holds
+}
+
+/** Returns the index of the first hold at or above `heightM`. */
+function findHeightIndex(sortedHolds: SurfaceHold[], heightM: number): number {
+  let low = 0
+  let high = sortedHolds.length
+  while (low < high) {
+    const middle = (low + high) >> 1
+    if (sortedHolds[middle].positionM.y < heightM) low = middle + 1
+    else high = middle
+  }
+  return low
+}
