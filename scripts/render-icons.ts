@@ -6,13 +6,15 @@ const ACCENT_LIGHT = '#C2410C'
 const ACCENT_DARK = '#FB923C'
 const MARK_ON_ACCENT = '#FFF7ED'
 
-/** Android masks everything outside a circle of 66 dp on a 108 dp layer. */
-const ANDROID_SAFE_ZONE_RATIO = 66 / 108
+/** Inside Android's safe zone, a circle of 66 dp on a layer of 108 dp. */
+const ADAPTIVE_MARK_RATIO = 0.5
+const ICON_MARK_RATIO = 0.78
+const SPLASH_MARK_RATIO = 0.9
 
 /** The upper half of the mark, in a circle of radius 100 around the origin. */
 const HOLD_PATH =
-  'M 52 -72 C 20 -98 -62 -92 -64 -38 C -65 -10 -40 4 -16 6 C -2 7 2 -4 -2 -14 C -10 -40 14 -52 44 -50 C 58 -49 62 -64 52 -72 Z'
-const BOLT_HOLE_PATH = 'M -32 -54 l 10.4 6 v 12 l -10.4 6 l -10.4 -6 v -12 Z'
+  'M 56 -70 C 24 -102 -62 -94 -64 -38 C -65 -12 -46 4 -24 11 C -16 13.5 -10.5 11 -8 4 L -4 -9 C -1 -19 -8 -21 -8 -31 C -8 -50 22 -52 44 -47 C 58 -44 66 -60 56 -70 Z'
+const BOLT_HOLE_PATH = 'M -34 -53 l 10.4 6 v 12 l -10.4 6 l -10.4 -6 v -12 Z'
 
 interface IconVariant {
   fileName: string
@@ -26,21 +28,29 @@ const ICON_VARIANTS: IconVariant[] = [
   {
     fileName: 'icon.png',
     markColor: MARK_ON_ACCENT,
-    markRatio: 0.76,
+    markRatio: ICON_MARK_RATIO,
     backgroundColor: ACCENT_LIGHT
   },
   {
     fileName: 'adaptive-icon.png',
     markColor: MARK_ON_ACCENT,
-    markRatio: 0.84 * ANDROID_SAFE_ZONE_RATIO
+    markRatio: ADAPTIVE_MARK_RATIO
   },
   {
     fileName: 'monochrome-icon.png',
     markColor: '#FFFFFF',
-    markRatio: 0.84 * ANDROID_SAFE_ZONE_RATIO
+    markRatio: ADAPTIVE_MARK_RATIO
   },
-  { fileName: 'splash-light.png', markColor: ACCENT_LIGHT, markRatio: 0.9 },
-  { fileName: 'splash-dark.png', markColor: ACCENT_DARK, markRatio: 0.9 }
+  {
+    fileName: 'splash-light.png',
+    markColor: ACCENT_LIGHT,
+    markRatio: SPLASH_MARK_RATIO
+  },
+  {
+    fileName: 'splash-dark.png',
+    markColor: ACCENT_DARK,
+    markRatio: SPLASH_MARK_RATIO
+  }
 ]
 
 /** The mark is an S of two bolted holds, one the other's rotation by 180°. */
