@@ -6,8 +6,11 @@ import {
   type PortableWall,
   portableWallSchema
 } from '@/data/shared/portable-wall'
+import type { Hold } from '@/data/shared/wall'
+import { type ApiClient, createApiClient } from '@/services/api/api-client'
 
-import { createHoldGrid, createTestWall } from './factories'
+import { createHoldGrid, createTestHold, createTestWall } from './factories'
+import { createMemorySecureStorage } from './memory-storage'
 
 const IMAGE_SIZE = { imageW: 120, imageH: 90 }
 
@@ -26,12 +29,33 @@ interface RequestOptions {
   headers?: Record<string, string>
 }
 
+/** Returns the client of a device that is online and signed out. */
+export function createTestApiClient(baseUrl: string): ApiClient {
+  return createApiClient({
+    baseUrl,
+    secureStorage: createMemorySecureStorage(),
+    networkStatus: { isOnline: async () => true }
+  })
+}
+
 export function createUniqueEmail(): string {
   return `${randomUUID()}@example.com`
 }
 
 export function createIncorrectCode(code: string): string {
   return code === '000000' ? '000001' : '000000'
+}
+
+/** Returns holds with UUIDs and full-precision numbers, which serialize like real ones. */
+export function createHolds(count: number): Hold[] {
+  return Array.from({ length: count }, (_, index) =>
+    createTestHold({
+      id: randomUUID(),
+      x: (index * Math.SQRT2) % 1,
+      y: (index * Math.E) % 1,
+      radius: Math.PI / 200
+    })
+  )
 }
 
 /** Returns a wall whose image size matches createTestImage. */

@@ -1,10 +1,9 @@
-import { createApiClient } from '@/services/api/api-client'
 import {
   createSharedWall,
+  createTestApiClient,
   createTestImage,
   sendHttpRequest
 } from '@/test/api-fixtures'
-import { createMemorySecureStorage } from '@/test/memory-storage'
 
 import { startFakeServer } from '../fake-server'
 import { fetchIssuedCode } from '../issued-code'
@@ -19,16 +18,8 @@ beforeEach(async () => {
 })
 afterEach(() => server.stop())
 
-function createClient() {
-  return createApiClient({
-    baseUrl: server.url,
-    secureStorage: createMemorySecureStorage(),
-    networkStatus: { isOnline: async () => true }
-  })
-}
-
 it('serves sign-in and sharing without a database or a mail server', async () => {
-  const api = createClient()
+  const api = createTestApiClient(server.url)
   await api.requestCode(EMAIL)
   await api.verifyCode(EMAIL, (await fetchIssuedCode(server.url, EMAIL))!)
 
@@ -38,7 +29,7 @@ it('serves sign-in and sharing without a database or a mail server', async () =>
 })
 
 it('reports each issued code to its listener', async () => {
-  await createClient().requestCode(EMAIL)
+  await createTestApiClient(server.url).requestCode(EMAIL)
 
   expect(onCodeIssued).toHaveBeenLastCalledWith(
     EMAIL,

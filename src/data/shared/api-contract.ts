@@ -24,7 +24,7 @@ export function getImagePath(shareCode: string): `/${string}` {
 
 const procedure = oc.errors({
   INVALID_CODE: { status: 400, message: 'code is incorrect or has expired' },
-  UNAUTHORIZED: { status: 401, message: 'A valid bearer token is required' },
+  UNAUTHORIZED: { status: 401 },
   SHARE_NOT_FOUND: { status: 404, message: 'Code not found' },
   QUOTA_EXCEEDED: {
     status: 409,

@@ -96,6 +96,14 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     clientOptions.networkStatus
   )
 
+  async function listShares(signal?: AbortSignal): Promise<ShareSummary[]> {
+    const { shares } = await sendAuthenticatedRequest(
+      options => client.account.listShares(undefined, options),
+      { signal }
+    )
+    return shares
+  }
+
   return {
     async requestCode(email, signal) {
       await sendRequest(
@@ -137,6 +145,9 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
       // Parsing also removes the device-specific fields of a stored wall.
       const wall = parseInput(portableWallSchema, wallInput, 'invalidInput')
       const form = createUploadForm(wall, image)
+      // A small request detects an unresponsive server or a revoked token
+      // within the default timeout, before the image is sent.
+      await listShares(signal)
       const { shareCode } = await sendAuthenticatedRequest(
         options => client.walls.uploadWall(form, options),
         { signal, timeoutMs: IMAGE_TIMEOUT_MS }
@@ -159,13 +170,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
         timeoutMs: IMAGE_TIMEOUT_MS
       })
     },
-    async listShares(signal) {
-      const { shares } = await sendAuthenticatedRequest(
-        options => client.account.listShares(undefined, options),
-        { signal }
-      )
-      return shares
-    },
+    listShares,
     async stopShare(shareCode, signal) {
       const code = parseShareCode(shareCode)
       await sendAuthenticatedRequest(

@@ -1,0 +1,48 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
+import type { PgDatabase } from 'drizzle-orm/pg-core'
+import { Pool } from 'pg'
+import type { Logger } from 'pino'
+
+/** Below the app's 8 s timeout, so that an outage is reported as a server error. */
+const DATABASE_TIMEOUT_MS = 7_000
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const
+
+export type Transaction = PgDatabase<NodePgQueryResultHKT>
+
+export interface Database extends Transaction {
+  $client: Pool
+}
+
+export function openDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+    query_timeout: DATABASE_TIMEOUT_MS
+  })
+  // An 'error' event without a listener ends the process. The pool emits it for
+  // an idle client, and a checked-out client emits it and rejects its query.
+  pool.on('error', error => logger.warn({ error }, 'Database connection lost'))
+  pool.on('connect', client => client.on('error', () => {}))
+  return drizzle(pool, DRIZZLE_CONFIG)
+}
+
+/**
+ * Discards the connection after a failure. On a pool, Drizzle's own
+ * transaction leaks the connection when BEGIN fails, which exhausts the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  runStatements: (transaction: Transaction) => Promise<Result>
+): Promise<Result> {
+  const client = await database.$client.connect()
+  try {
+    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(
+      runStatements
+    )
+    client.release()
+    return result
+  } catch (error) {
+    client.release(true)
+    throw error
+  }
+}

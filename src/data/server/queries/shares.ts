@@ -1,0 +1,47 @@
+import { desc, eq } from 'drizzle-orm'
+
+import type { PortableWall } from '@/data/shared/portable-wall'
+import type { ShareSummary } from '@/data/shared/share'
+
+import type { Database } from '../database'
+import { shares } from '../schema'
+
+export async function findSharedWall(
+  database: Database,
+  code: string
+): Promise<PortableWall | null> {
+  const [row] = await database
+    .select({ wall: shares.wall })
+    .from(shares)
+    .where(eq(shares.code, code))
+  return row?.wall ?? null
+}
+
+export async function findSharedImage(
+  database: Database,
+  code: string
+): Promise<Buffer<ArrayBuffer> | null> {
+  const [row] = await database
+    .select({ image: shares.image })
+    .from(shares)
+    .where(eq(shares.code, code))
+  return row?.image ?? null
+}
+
+/** Returns the user's shares, newest first. */
+export async function listShares(
+  database: Database,
+  userId: string
+): Promise<ShareSummary[]> {
+  const rows = await database
+    .select({
+      shareCode: shares.code,
+      name: shares.name,
+      holdCount: shares.holdCount,
+      createdAt: shares.createdAt
+    })
+    .from(shares)
+    .where(eq(shares.userId, userId))
+    .orderBy(desc(shares.createdAt))
+  return rows.map(row => ({ ...row, createdAt: row.createdAt.getTime() }))
+}
