@@ -1,0 +1,35 @@
+import type { Circle, Point, Size } from '@/data/shared/wall'
+
+export const TAP_TOLERANCE_PT = 22
+
+/**
+ * Returns the smallest hold that contains `imagePoint`, otherwise the hold whose
+ * edge is nearest within TAP_TOLERANCE_PT. `imageSize` is the zoomed size in points.
+ */
+export function findHoldAtPoint<Target extends Circle>(
+  holds: readonly Target[],
+  imagePoint: Point,
+  imageSize: Size
+): Target | null {
+  'worklet'
+  let smallestContaining: Target | null = null
+  let nearest: Target | null = null
+  let nearestDistance = TAP_TOLERANCE_PT
+
+  for (const hold of holds) {
+    const deltaX = (hold.x - imagePoint.x) * imageSize.width
+    const deltaY = (hold.y - imagePoint.y) * imageSize.height
+    const edgeDistance =
+      Math.hypot(deltaX, deltaY) - hold.radius * imageSize.width
+
+    if (edgeDistance <= 0) {
+      if (!smallestContaining || hold.radius < smallestContaining.radius) {
+        smallestContaining = hold
+      }
+    } else if (edgeDistance <= nearestDistance) {
+      nearest = hold
+      nearestDistance = edgeDistance
+    }
+  }
+  return smallestContaining ?? nearest
+}

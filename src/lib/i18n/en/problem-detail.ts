@@ -1,0 +1,1 @@
+export const problemDetail = {} as const
