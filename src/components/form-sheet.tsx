@@ -1,0 +1,100 @@
+import { BottomSheet, type BottomSheetRef } from 'heroui-native'
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useRef,
+  useState
+} from 'react'
+import { ScrollView } from 'react-native'
+
+import { t } from '@/lib/i18n'
+
+import { IconButton } from './icon-button'
+
+const InsideSheetContext = createContext(false)
+
+/** A sheet has the surface colour, so fields and lists in it use their secondary variant. */
+export function useIsInsideSheet(): boolean {
+  return use(InsideSheetContext)
+}
+
+interface FormSheetProps {
+  isOpen: boolean
+  title: string
+  onClose: () => void
+  /** Called after the closing animation, when another sheet can open. */
+  onDidClose?: () => void
+  /** With false, only the close button closes the sheet, so a stray swipe loses no text. */
+  isDismissible?: boolean
+  /** Mounted each time the sheet opens, so a form inside starts from its defaults. */
+  children: ReactNode
+}
+
+function PresentedSheet({
+  isOpen,
+  title,
+  onClose,
+  onDidClose,
+  isDismissible = true,
+  children
+}: FormSheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheetRef>(null)
+  const scrollRef = useRef<ScrollView>(null)
+
+  useEffect(() => {
+    if (!isOpen) void sheetRef.current?.dismiss()
+  }, [isOpen])
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      scrollableRef={scrollRef}
+      dismissible={isDismissible}
+      initialDetentIndex={0}
+      onDidDismiss={onDidClose}
+    >
+      <BottomSheet.Content className="p-0">
+        <BottomSheet.Header
+          isSticky
+          className="flex-row items-center gap-2 pr-2"
+        >
+          <BottomSheet.Title className="flex-1 text-xl font-semibold">
+            {title}
+          </BottomSheet.Title>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </BottomSheet.Header>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-5 px-5 pt-2 pb-5"
+        >
+          <InsideSheetContext value>{children}</InsideSheetContext>
+        </ScrollView>
+      </BottomSheet.Content>
+    </BottomSheet>
+  )
+}
+
+/** A native sheet as tall as its content, which scrolls when the screen is too short. */
+export function FormSheet(props: FormSheetProps): ReactElement | null {
+  // The sheet stays mounted during its closing animation.
+  const [isMounted, setIsMounted] = useState(false)
+  if (props.isOpen && !isMounted) setIsMounted(true)
+
+  function unmountSheet(): void {
+    setIsMounted(false)
+    if (props.isOpen) props.onClose()
+    props.onDidClose?.()
+  }
+
+  return isMounted ? (
+    <PresentedSheet {...props} onDidClose={unmountSheet} />
+  ) : null
+}

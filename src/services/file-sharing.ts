@@ -1,0 +1,33 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { Share } from 'react-native'
+
+export interface SharedFile {
+  name: string
+  mimeType: string
+  bytes: Uint8Array
+}
+
+export interface FileSharing {
+  shareText(text: string): Promise<void>
+  shareFile(file: SharedFile): Promise<void>
+  /** Resolves to null when the user cancels. `size` is known before the file is read. */
+  pickFile(): Promise<Pick<Blob, 'size' | 'arrayBuffer'> | null>
+}
+
+export const deviceFileSharing: FileSharing = {
+  async shareText(text) {
+    await Share.share({ message: text })
+  },
+  async shareFile({ name, mimeType, bytes }) {
+    const file = new File(Paths.cache, name)
+    file.create({ overwrite: true })
+    file.write(bytes)
+    await shareAsync(file.uri, { mimeType })
+  },
+  async pickFile() {
+    const result = await getDocumentAsync()
+    return result.canceled ? null : new File(result.assets[0].uri)
+  }
+}
