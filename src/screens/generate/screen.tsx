@@ -1,0 +1,3 @@
+export function GenerateScreen(): null {
+  return null
+}

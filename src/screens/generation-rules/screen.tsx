@@ -1,0 +1,3 @@
+export function GenerationRulesScreen(): null {
+  return null
+}

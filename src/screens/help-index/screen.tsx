@@ -1,0 +1,3 @@
+export function HelpIndexScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function HelpTopicScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ImportWallScreen(): null {
+  return null
+}

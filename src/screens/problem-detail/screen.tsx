@@ -1,0 +1,3 @@
+export function ProblemDetailScreen(): null {
+  return null
+}

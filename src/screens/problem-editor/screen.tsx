@@ -1,0 +1,3 @@
+export function ProblemEditorScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ProblemListScreen(): null {
+  return null
+}

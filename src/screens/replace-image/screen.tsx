@@ -1,0 +1,3 @@
+export function ReplaceImageScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ShareWallScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function WallDetailsScreen(): null {
+  return null
+}

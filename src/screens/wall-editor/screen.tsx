@@ -1,0 +1,3 @@
+export function WallEditorScreen(): null {
+  return null
+}

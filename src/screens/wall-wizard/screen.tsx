@@ -1,0 +1,3 @@
+export function WallWizardScreen(): null {
+  return null
+}
