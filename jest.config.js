@@ -36,7 +36,12 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/*.test.tsx'],
-    moduleNameMapper,
+    testEnvironment: '<rootDir>/test/phone-environment.js',
+    setupFiles: ['<rootDir>/test/native-mocks.js'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/empty-stylesheet.js',
+      ...moduleNameMapper
+    },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!(${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')}))`

@@ -1,0 +1,5 @@
+import type { DevFlag } from './storage-keys'
+
+export function isDevFlagSet(flag: DevFlag): boolean {
+  return localStorage.getItem(flag) !== null
+}

@@ -1,0 +1,9 @@
+const { dirname } = require('node:path')
+
+const { createMetroConfig } = require('../metro.base.config')
+
+const config = createMetroConfig(__dirname)
+config.watchFolders = [dirname(__dirname)]
+config.resolver.assetExts.push('wasm')
+
+module.exports = config

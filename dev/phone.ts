@@ -1,0 +1,15 @@
+import Constants from 'expo-constants'
+import type { ReactElement } from 'react'
+
+import { createDeviceServices } from '@/services/device-services'
+
+import { renderDevApp } from './dev-app'
+import { FAKE_SERVER_PORT } from './server/port'
+
+export async function loadApp(): Promise<ReactElement> {
+  // localhost would be the phone itself, and hostUri names the machine that runs Metro.
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`)
+  return renderDevApp(
+    createDeviceServices(`http://${hostname}:${FAKE_SERVER_PORT}`)
+  )
+}

@@ -1,0 +1,2 @@
+// Metro compiles stylesheets, and Jest has no use for them.
+module.exports = {}
