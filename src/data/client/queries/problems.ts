@@ -73,3 +73,12 @@ export function countProblems(database: Database, wallId: string): number {
     .all()
   return problemCount
 }
+
+export function listProblemNames(database: Database, wallId: string): string[] {
+  return database
+    .select({ name: problems.name })
+    .from(problems)
+    .where(eq(problems.wallId, wallId))
+    .all()
+    .map(row => row.name)
+}

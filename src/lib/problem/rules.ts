@@ -1,0 +1,29 @@
+import type { GenRule } from '@/data/shared/gen-rule'
+
+type RuleKind = GenRule['kind']
+type RuleOfKind<Kind extends RuleKind> = Extract<GenRule, { kind: Kind }>
+
+export function filterRules<Kind extends RuleKind>(
+  rules: GenRule[],
+  ...kinds: Kind[]
+): RuleOfKind<Kind>[] {
+  return rules.filter((rule): rule is RuleOfKind<Kind> =>
+    kinds.some(kind => kind === rule.kind)
+  )
+}
+
+export function findRule<Kind extends RuleKind>(
+  rules: GenRule[],
+  kind: Kind
+): RuleOfKind<Kind> | undefined {
+  return filterRules(rules, kind).at(0)
+}
+
+export function removeRules(rules: GenRule[], kind: RuleKind): GenRule[] {
+  return rules.filter(rule => rule.kind !== kind)
+}
+
+/** Replaces the rules of the same kind with `rule`. */
+export function setRule(rules: GenRule[], rule: GenRule): GenRule[] {
+  return [...removeRules(rules, rule.kind), rule]
+}
