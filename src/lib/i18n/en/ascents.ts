@@ -1,1 +1,26 @@
-export const ascents = {} as const
+export const ascents = {
+  log: 'Log ascent',
+  edit: 'Edit ascent',
+  save: 'Save ascent',
+  delete: 'Delete ascent',
+  logged: 'Ascent logged',
+  updated: 'Ascent updated',
+  result: 'Result',
+  statuses: { flash: 'Flash', sent: 'Sent', project: 'Project' },
+  attempts: 'Attempts',
+  attemptCount_one: '{{count}} attempt',
+  attemptCount_other: '{{count}} attempts',
+  sendCount_one: '{{count}} send',
+  sendCount_other: '{{count}} sends',
+  invalidAttempts: 'Enter a whole number from 1 to {{max}}',
+  date: 'Date',
+  dateButton: 'Date: {{day}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  futureDate: "The date can't be in the future",
+  note: 'Note',
+  notePlaceholder: 'Beta, conditions, how it felt',
+  discardTitle: 'Discard your note?',
+  deleteTitle: 'Delete this ascent?',
+  deleteMessage: "It leaves your logbook. This can't be undone."
+} as const
