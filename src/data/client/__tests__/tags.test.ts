@@ -1,0 +1,102 @@
+import { createTestProblemValues } from '@/test/factories'
+import {
+  createTestStore,
+  insertTestProblem,
+  insertTestWall
+} from '@/test/store'
+
+import type { DataStore } from '../data-store'
+import { insertRows } from '../mutations/insert-rows'
+import {
+  createTag,
+  deleteTag,
+  renameTag,
+  setProblemTags
+} from '../mutations/tags'
+import { findProblem } from '../queries/problems'
+import { listTags } from '../queries/tags'
+import { problemDrafts } from '../schema'
+
+let store: DataStore
+let tagId: string
+
+beforeEach(async () => {
+  store = await createTestStore()
+  insertTestWall(store)
+  tagId = store.runMutation(createTag, 'Crimpy')
+})
+
+function listTagNames() {
+  return store.runQuery(listTags).map(tag => tag.name)
+}
+
+it('treats "Crimpy" and " crimpy" as one tag', () => {
+  expect(store.runMutation(createTag, ' crimpy')).toBe(tagId)
+})
+
+it('ignores letter case and Unicode composition beyond ASCII', () => {
+  const overhangId = store.runMutation(createTag, 'Überhang')
+
+  expect(store.runMutation(createTag, 'u\u0308berhang')).toBe(overhangId)
+})
+
+it('stores a name without extra spaces', () => {
+  store.runMutation(createTag, '  Warm   up ')
+
+  expect(listTagNames()).toContain('Warm up')
+})
+
+it.each(['  ', 'a'.repeat(31)])('rejects the name "%s"', name => {
+  expect(() => store.runMutation(createTag, name)).toThrow()
+})
+
+it('lists tags in natural order', () => {
+  for (const name of ['Set 10', 'set 2', 'Épaule']) {
+    store.runMutation(createTag, name)
+  }
+
+  expect(listTagNames()).toEqual(['Crimpy', 'Épaule', 'set 2', 'Set 10'])
+})
+
+it('finds a renamed tag under its new name', () => {
+  store.runMutation(renameTag, tagId, 'Fingery')
+
+  expect(store.runMutation(createTag, 'fingery')).toBe(tagId)
+})
+
+it('rejects renaming a tag to the name of another', () => {
+  const dynoId = store.runMutation(createTag, 'Dyno')
+
+  expect(() => store.runMutation(renameTag, dynoId, 'CRIMPY')).toThrow()
+})
+
+it('replaces the tags of a problem', () => {
+  const problemId = insertTestProblem(store, { tagIds: [tagId] })
+  const dynoId = store.runMutation(createTag, 'Dyno')
+
+  store.runMutation(setProblemTags, problemId, [dynoId])
+
+  expect(store.runQuery(findProblem, problemId)?.tagIds).toEqual([dynoId])
+})
+
+it('removes a deleted tag from its problems', () => {
+  const problemId = insertTestProblem(store, { tagIds: [tagId] })
+
+  store.runMutation(deleteTag, tagId)
+
+  expect(store.runQuery(findProblem, problemId)?.tagIds).toEqual([])
+})
+
+it('removes a deleted tag from drafts', () => {
+  const values = createTestProblemValues({ tagIds: [tagId] })
+  const draft = { id: 'draft-1', wallId: 'wall-1', values, updatedAt: 0 }
+  store.runMutation(({ database }) =>
+    insertRows(database, problemDrafts, [draft])
+  )
+
+  store.runMutation(deleteTag, tagId)
+
+  expect(
+    store.runQuery(database => database.select().from(problemDrafts).all())
+  ).toMatchObject([{ values: { tagIds: [] } }])
+})

@@ -1,0 +1,67 @@
+import { eq } from 'drizzle-orm'
+
+import { normalizeTagName, tagNameSchema } from '@/data/shared/tag'
+
+import { insertRows } from './insert-rows'
+import type { MutationContext } from '../data-store'
+import { findTagByName } from '../queries/tags'
+import { problemDrafts, problemTags, tags } from '../schema'
+
+function createNameColumns(name: string): Omit<typeof tags.$inferInsert, 'id'> {
+  return {
+    name: tagNameSchema.parse(name),
+    normalizedName: normalizeTagName(name)
+  }
+}
+
+/** Returns the id of the tag called `name`, which it creates if necessary. */
+export function createTag(
+  { database, createId }: MutationContext,
+  name: string
+): string {
+  const existingTag = findTagByName(database, name)
+  if (existingTag) return existingTag.id
+
+  const id = createId()
+  insertRows(database, tags, [{ id, ...createNameColumns(name) }])
+  return id
+}
+
+export function renameTag(
+  { database }: MutationContext,
+  tagId: string,
+  name: string
+): void {
+  database
+    .update(tags)
+    .set(createNameColumns(name))
+    .where(eq(tags.id, tagId))
+    .run()
+}
+
+export function deleteTag({ database }: MutationContext, tagId: string): void {
+  database.delete(tags).where(eq(tags.id, tagId)).run()
+
+  // No foreign key reaches a draft's JSON, and an unknown tagId would fail its save.
+  for (const { id, values } of database.select().from(problemDrafts).all()) {
+    const tagIds = values.tagIds.filter(draftTagId => draftTagId !== tagId)
+    database
+      .update(problemDrafts)
+      .set({ values: { ...values, tagIds } })
+      .where(eq(problemDrafts.id, id))
+      .run()
+  }
+}
+
+export function setProblemTags(
+  { database }: MutationContext,
+  problemId: string,
+  tagIds: string[]
+): void {
+  database.delete(problemTags).where(eq(problemTags.problemId, problemId)).run()
+  insertRows(
+    database,
+    problemTags,
+    tagIds.map(tagId => ({ problemId, tagId }))
+  )
+}
