@@ -1,31 +1,30 @@
 import type { Size } from '@/data/shared/wall'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
+import type { ToneCurve } from './exposure'
 import type { PixelImage } from './pixel-image'
 
-/** Keeps the logarithm from amplifying sensor noise in dark pixels. */
-const LOG_OFFSET = 40
-const LOG_SCALE = 100
 /** Shadows and chalk change lightness, so it counts less than hue does. */
 const LIGHTNESS_WEIGHT = 0.15
 
-const LOG_BY_BYTE = Array.from({ length: 256 }, (_, byte) =>
-  Math.round(LOG_SCALE * Math.log(byte + LOG_OFFSET))
-)
-
-/** Log-opponent colour: shading scales RGB, so it changes `lightness` only. */
+/** An opponent colour: the axes of Lab, without its cost. */
 export interface Color {
   lightness: number
   redGreen: number
   yellowBlue: number
 }
 
-export interface ColorImage extends Size, Record<keyof Color, Float32Array> {}
+export interface ColorImage extends Size, Record<keyof Color, Int16Array> {}
 
-export function readColor(pixels: Uint8Array, pixelIndex: number): Color {
-  const red = LOG_BY_BYTE[pixels[4 * pixelIndex]]
-  const green = LOG_BY_BYTE[pixels[4 * pixelIndex + 1]]
-  const blue = LOG_BY_BYTE[pixels[4 * pixelIndex + 2]]
+export function readColor(
+  pixels: Uint8Array,
+  toneCurve: ToneCurve,
+  pixelIndex: number
+): Color {
+  const offset = 4 * pixelIndex
+  const red = toneCurve[pixels[offset]]
+  const green = toneCurve[pixels[offset + 1]]
+  const blue = toneCurve[pixels[offset + 2]]
   return {
     lightness: LIGHTNESS_WEIGHT * (red + green + blue),
     redGreen: red - green,
@@ -42,14 +41,17 @@ export function getColorDistance(first: Color, second: Color): number {
   )
 }
 
-export function* convertColors(image: PixelImage): SlicedTask<ColorImage> {
-  const { width, height, pixels } = image
-  const lightness = new Float32Array(width * height)
-  const redGreen = new Float32Array(width * height)
-  const yellowBlue = new Float32Array(width * height)
+export function* convertColors(
+  { width, height, pixels }: PixelImage,
+  toneCurve: ToneCurve
+): SlicedTask<ColorImage> {
+  const lightness = new Int16Array(width * height)
+  const redGreen = new Int16Array(width * height)
+  const yellowBlue = new Int16Array(width * height)
   for (let y = 0; y < height; y++) {
-    for (let index = y * width; index < (y + 1) * width; index++) {
-      const color = readColor(pixels, index)
+    const endIndex = (y + 1) * width
+    for (let index = y * width; index < endIndex; index++) {
+      const color = readColor(pixels, toneCurve, index)
       lightness[index] = color.lightness
       redGreen[index] = color.redGreen
       yellowBlue[index] = color.yellowBlue

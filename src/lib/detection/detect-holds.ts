@@ -1,65 +1,52 @@
-import { MAX_HOLD_COUNT } from '@/data/shared/limits'
-import type { Circle, Corners } from '@/data/shared/wall'
-import { isPointInsideCorners } from '@/lib/geometry/corners'
+import type { Circle } from '@/data/shared/wall'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { convertColors } from './color-space'
+import { fitEllipse } from './ellipse'
+import { createToneCurve } from './exposure'
 import { computeGradient } from './gradient'
+import { findLocalMinima } from './local-minima'
 import { mergeRegions } from './merge-regions'
 import type { PixelImage } from './pixel-image'
 import { buildRegionGraph } from './region-graph'
-import { selectHolds } from './select-holds'
-import { findBasins } from './watershed'
+import { scoreSegments } from './score-segments'
+import { type DetectionOptions, selectCircles } from './select-circles'
+import { splitAtNecks } from './split-necks'
+import { suppressOverlaps } from './suppress-overlaps'
+import { floodBasins } from './watershed'
 
-interface DetectionOptions {
-  corners: Corners
-  existingCircles: readonly Circle[]
-}
+const STEP_COUNT = 9
 
-function* scaleProgress<Result>(
-  task: SlicedTask<Result>,
-  start: number,
-  end: number
+/** Runs `task` with its progress scaled to one step's part of the total. */
+function* runStep<Result>(
+  stepIndex: number,
+  task: SlicedTask<Result>
 ): SlicedTask<Result> {
-  let step = task.next()
-  while (!step.done) {
-    yield start + step.value * (end - start)
-    step = task.next()
+  let state = task.next()
+  while (!state.done) {
+    yield (stepIndex + state.value) / STEP_COUNT
+    state = task.next()
   }
-  return step.value
+  return state.value
 }
 
-/** Proposes circles inside `corners` and clear of `existingCircles`, best first. */
+/**
+ * Returns a circle for each unmarked hold whose centre is inside the corners,
+ * best first. `image` must have the size that `getDetectionSize` returns.
+ */
 export function* detectHolds(
   image: PixelImage,
-  { corners, existingCircles }: DetectionOptions
+  options: DetectionOptions
 ): SlicedTask<Circle[]> {
-  const { width, height } = image
-  const colors = yield* scaleProgress(convertColors(image), 0, 0.1)
-  const gradient = yield* scaleProgress(computeGradient(colors), 0.1, 0.2)
-  const basins = yield* scaleProgress(findBasins(gradient), 0.2, 0.4)
-  const graph = yield* scaleProgress(
-    buildRegionGraph(colors, gradient, basins),
-    0.4,
-    0.65
-  )
-  const regions = yield* scaleProgress(mergeRegions(graph), 0.65, 0.9)
-  const circles = yield* scaleProgress(selectHolds(regions), 0.9, 1)
-  return circles
-    .map(({ x, y, radius }) => ({
-      x: x / width,
-      y: y / height,
-      radius: radius / width
-    }))
-    .filter(circle => isPointInsideCorners(corners, circle))
-    .filter(circle =>
-      existingCircles.every(
-        existing =>
-          Math.hypot(
-            existing.x - circle.x,
-            ((existing.y - circle.y) * height) / width
-          ) > Math.max(existing.radius, circle.radius)
-      )
-    )
-    .slice(0, Math.max(0, MAX_HOLD_COUNT - existingCircles.length))
+  const colors = yield* runStep(0, convertColors(image, createToneCurve(image)))
+  const gradient = yield* runStep(1, computeGradient(colors))
+  const seedIndices = yield* runStep(2, findLocalMinima(gradient))
+  const basins = yield* runStep(3, floodBasins(gradient, seedIndices))
+  const graph = yield* runStep(4, buildRegionGraph(basins, colors, gradient))
+  const segments = yield* runStep(5, mergeRegions(graph))
+  const basinImage = { ...basins, basinRegions: graph.basinRegions }
+  const candidates = yield* runStep(6, scoreSegments(segments, basinImage))
+  const regions = yield* runStep(7, suppressOverlaps(candidates))
+  const ellipses = regions.flatMap(splitAtNecks).map(fitEllipse)
+  return yield* runStep(8, selectCircles(ellipses, image, options))
 }

@@ -3,35 +3,42 @@ import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import type { ColorImage } from './color-space'
 
-export const MAX_MAGNITUDE = 255
+/** Every step skips this margin, so it reads neighbours without bounds checks. */
+export const BORDER_PX = 2
+/** Higher than the magnitude of any pixel inside the border. */
+export const BORDER_MAGNITUDE = 255
 const MAGNITUDE_SCALE = 2
 
 export interface Gradient extends Size {
-  /** Pixels on the image border have no central difference, and stay 0. */
-  magnitudes: Uint8ClampedArray
+  magnitudes: Uint8Array
 }
 
-/** Returns the colour gradient's magnitude, by central differences. */
+function getSquaredSlope(
+  channel: Int16Array,
+  index: number,
+  width: number
+): number {
+  const deltaX = channel[index + 1] - channel[index - 1]
+  const deltaY = channel[index + width] - channel[index - width]
+  return deltaX * deltaX + deltaY * deltaY
+}
+
+/** Returns the magnitude of the colour gradient, by central differences. */
 export function* computeGradient(image: ColorImage): SlicedTask<Gradient> {
   const { width, height, lightness, redGreen, yellowBlue } = image
-  const magnitudes = new Uint8ClampedArray(width * height)
-
-  function getSquaredMagnitude(channel: Float32Array, index: number): number {
-    const deltaX = channel[index + 1] - channel[index - 1]
-    const deltaY = channel[index + width] - channel[index - width]
-    return deltaX * deltaX + deltaY * deltaY
-  }
-
-  for (let y = 1; y < height - 1; y++) {
-    const endIndex = (y + 1) * width - 1
-    for (let index = y * width + 1; index < endIndex; index++) {
-      magnitudes[index] =
-        MAGNITUDE_SCALE *
-        Math.sqrt(
-          getSquaredMagnitude(lightness, index) +
-            getSquaredMagnitude(redGreen, index) +
-            getSquaredMagnitude(yellowBlue, index)
-        )
+  const magnitudes = new Uint8Array(width * height).fill(BORDER_MAGNITUDE)
+  for (let y = BORDER_PX; y < height - BORDER_PX; y++) {
+    const endIndex = (y + 1) * width - BORDER_PX
+    for (let index = y * width + BORDER_PX; index < endIndex; index++) {
+      const slope = Math.sqrt(
+        getSquaredSlope(lightness, index, width) +
+          getSquaredSlope(redGreen, index, width) +
+          getSquaredSlope(yellowBlue, index, width)
+      )
+      magnitudes[index] = Math.min(
+        MAGNITUDE_SCALE * slope,
+        BORDER_MAGNITUDE - 1
+      )
     }
     yield y / height
   }

@@ -1,79 +1,90 @@
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import type { ColorImage } from './color-space'
-import type { Gradient } from './gradient'
-import { createRegion, type Region } from './region'
-import { type Basins, BORDER_LABEL } from './watershed'
+import { BORDER_PX, type Gradient } from './gradient'
+import { measureRegion, type Region } from './region'
+import type { Basins } from './watershed'
 
-export interface Vertex {
+interface Vertex {
   region: Region
-  boundaries: Map<Vertex, Boundary>
+  boundaryByNeighbor: Map<Vertex, Boundary>
 }
 
 export interface Boundary {
   first: Vertex
   second: Vertex
+  /** The count of adjacent pixel pairs. */
   length: number
   gradientSum: number
 }
 
 export interface RegionGraph {
-  vertices: Vertex[]
-  boundaries: Boundary[]
+  /** Indexed by basin label. */
+  basinRegions: Region[]
+  boundaries: Set<Boundary>
 }
 
+/** Returns the boundary between two vertices, and adds it if it is missing. */
+export function ensureBoundary(
+  boundaries: Set<Boundary>,
+  first: Vertex,
+  second: Vertex
+): Boundary {
+  const existing = first.boundaryByNeighbor.get(second)
+  if (existing) return existing
+
+  const boundary = { first, second, length: 0, gradientSum: 0 }
+  first.boundaryByNeighbor.set(second, boundary)
+  second.boundaryByNeighbor.set(first, boundary)
+  boundaries.add(boundary)
+  return boundary
+}
+
+export function deleteBoundary(
+  boundaries: Set<Boundary>,
+  boundary: Boundary
+): void {
+  boundary.first.boundaryByNeighbor.delete(boundary.second)
+  boundary.second.boundaryByNeighbor.delete(boundary.first)
+  boundaries.delete(boundary)
+}
+
+/** Returns the region adjacency graph of the basins. */
 export function* buildRegionGraph(
+  { labels, pixelIndicesByLabel }: Basins,
   colors: ColorImage,
-  { width, height, magnitudes }: Gradient,
-  { labels }: Basins
+  gradient: Gradient
 ): SlicedTask<RegionGraph> {
+  const { width, height, magnitudes } = gradient
   const vertices: Vertex[] = []
-  const boundaries: Boundary[] = []
-  function getVertex(label: number): Vertex {
-    return (vertices[label] ??= {
-      region: createRegion(),
-      boundaries: new Map()
-    })
-  }
-  function addEdge(index: number, neighbor: number): void {
-    if (labels[neighbor] === BORDER_LABEL) return
-    const first = getVertex(labels[index])
-    const second = getVertex(labels[neighbor])
-    let boundary = first.boundaries.get(second)
-    if (!boundary) {
-      boundary = { first, second, length: 0, gradientSum: 0 }
-      first.boundaries.set(second, boundary)
-      second.boundaries.set(first, boundary)
-      boundaries.push(boundary)
-    }
-    const magnitude = Math.max(magnitudes[index], magnitudes[neighbor])
+  const boundaries = new Set<Boundary>()
+
+  function addPixelPair(index: number, neighborIndex: number): void {
+    const boundary = ensureBoundary(
+      boundaries,
+      vertices[labels[index]],
+      vertices[labels[neighborIndex]]
+    )
     boundary.length++
-    boundary.gradientSum += magnitude
-    first.region.perimeter++
-    second.region.perimeter++
-    first.region.perimeterGradientSum += magnitude
-    second.region.perimeterGradientSum += magnitude
+    boundary.gradientSum += Math.max(
+      magnitudes[index],
+      magnitudes[neighborIndex]
+    )
   }
-  for (let y = 1; y < height - 1; y++) {
-    for (let x = 1; x < width - 1; x++) {
-      const index = y * width + x
+
+  for (const pixelIndices of pixelIndicesByLabel) {
+    const region = measureRegion(pixelIndices, colors, gradient)
+    vertices.push({ region, boundaryByNeighbor: new Map() })
+    yield vertices.length / pixelIndicesByLabel.length / 2
+  }
+  for (let y = BORDER_PX + 1; y < height - BORDER_PX; y++) {
+    const endIndex = (y + 1) * width - BORDER_PX
+    for (let index = y * width + BORDER_PX + 1; index < endIndex; index++) {
       const label = labels[index]
-      const { region } = getVertex(label)
-      const { color } = region
-      const area = ++region.area
-      region.sumX += x
-      region.sumY += y
-      region.sumXX += x * x
-      region.sumXY += x * y
-      region.sumYY += y * y
-      region.gradientSum += magnitudes[index]
-      color.lightness += (colors.lightness[index] - color.lightness) / area
-      color.redGreen += (colors.redGreen[index] - color.redGreen) / area
-      color.yellowBlue += (colors.yellowBlue[index] - color.yellowBlue) / area
-      if (labels[index - 1] !== label) addEdge(index, index - 1)
-      if (labels[index - width] !== label) addEdge(index, index - width)
+      if (labels[index - 1] !== label) addPixelPair(index, index - 1)
+      if (labels[index - width] !== label) addPixelPair(index, index - width)
     }
-    yield y / height
+    yield (1 + y / height) / 2
   }
-  return { vertices, boundaries }
+  return { basinRegions: vertices.map(vertex => vertex.region), boundaries }
 }

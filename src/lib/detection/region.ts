@@ -1,6 +1,7 @@
-import type { Color } from './color-space'
+import type { Color, ColorImage } from './color-space'
+import type { Gradient } from './gradient'
 
-/** Sums over a set of pixels, so that a union's values are a plain addition. */
+/** The statistics of a set of pixels. Two regions unite in constant time. */
 export interface Region {
   area: number
   sumX: number
@@ -9,48 +10,80 @@ export interface Region {
   sumXY: number
   sumYY: number
   gradientSum: number
-  perimeter: number
-  perimeterGradientSum: number
-  color: Color
-  children: Region[]
+  meanColor: Color
+  /** The two regions that formed this one, or null for a basin. */
+  parts: { larger: Region; smaller: Region; boundaryLength: number } | null
 }
 
-export function createRegion(): Region {
+export function measureRegion(
+  pixelIndices: number[],
+  { lightness, redGreen, yellowBlue }: ColorImage,
+  { width, magnitudes }: Gradient
+): Region {
+  const area = pixelIndices.length
+  let [sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0]
+  let [gradientSum, lightnessSum, redGreenSum, yellowBlueSum] = [0, 0, 0, 0]
+  for (const index of pixelIndices) {
+    const x = index % width
+    const y = (index - x) / width
+    sumX += x
+    sumY += y
+    sumXX += x * x
+    sumXY += x * y
+    sumYY += y * y
+    gradientSum += magnitudes[index]
+    lightnessSum += lightness[index]
+    redGreenSum += redGreen[index]
+    yellowBlueSum += yellowBlue[index]
+  }
+  const meanColor = {
+    lightness: lightnessSum / area,
+    redGreen: redGreenSum / area,
+    yellowBlue: yellowBlueSum / area
+  }
   return {
-    area: 0,
-    sumX: 0,
-    sumY: 0,
-    sumXX: 0,
-    sumXY: 0,
-    sumYY: 0,
-    gradientSum: 0,
-    perimeter: 0,
-    perimeterGradientSum: 0,
-    color: { lightness: 0, redGreen: 0, yellowBlue: 0 },
-    children: []
+    area,
+    sumX,
+    sumY,
+    sumXX,
+    sumXY,
+    sumYY,
+    gradientSum,
+    meanColor,
+    parts: null
   }
 }
 
-interface Ellipse {
-  x: number
-  y: number
-  majorRadius: number
-  minorRadius: number
-}
+export function uniteRegions(
+  first: Region,
+  second: Region,
+  boundaryLength: number
+): Region {
+  const area = first.area + second.area
+  const [larger, smaller] =
+    first.area > second.area ? [first, second] : [second, first]
 
-/** Returns the ellipse with the same first and second moments, in pixels. */
-export function fitEllipse(region: Region): Ellipse {
-  const x = region.sumX / region.area
-  const y = region.sumY / region.area
-  const varianceX = region.sumXX / region.area - x * x + 1 / 12
-  const varianceY = region.sumYY / region.area - y * y + 1 / 12
-  const covariance = region.sumXY / region.area - x * y
-  const meanVariance = (varianceX + varianceY) / 2
-  const anisotropy = Math.hypot((varianceX - varianceY) / 2, covariance)
+  function getChannelMean(channel: keyof Color): number {
+    return (
+      (first.meanColor[channel] * first.area +
+        second.meanColor[channel] * second.area) /
+      area
+    )
+  }
+
   return {
-    x: x + 0.5,
-    y: y + 0.5,
-    majorRadius: 2 * Math.sqrt(meanVariance + anisotropy),
-    minorRadius: 2 * Math.sqrt(meanVariance - anisotropy)
+    area,
+    sumX: first.sumX + second.sumX,
+    sumY: first.sumY + second.sumY,
+    sumXX: first.sumXX + second.sumXX,
+    sumXY: first.sumXY + second.sumXY,
+    sumYY: first.sumYY + second.sumYY,
+    gradientSum: first.gradientSum + second.gradientSum,
+    meanColor: {
+      lightness: getChannelMean('lightness'),
+      redGreen: getChannelMean('redGreen'),
+      yellowBlue: getChannelMean('yellowBlue')
+    },
+    parts: { larger, smaller, boundaryLength }
   }
 }
