@@ -1,0 +1,18 @@
+import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '@/data/shared/limits'
+import { t } from '@/lib/i18n'
+
+export const DIFFICULTIES = Array.from(
+  { length: MAX_DIFFICULTY - MIN_DIFFICULTY + 1 },
+  (_, index) => MIN_DIFFICULTY + index
+)
+
+interface RatingText {
+  name: string
+  description: string
+}
+
+/** Describes a hold difficulty in a climber's words. */
+export function getRatingText(difficulty: number): RatingText {
+  const ratings = t('holdEditor.ratings', { returnObjects: true })
+  return ratings[difficulty - MIN_DIFFICULTY]
+}
