@@ -25,7 +25,17 @@ jest.mock('@react-native-community/netinfo', () =>
 
 // MMKV detects Jest and keeps its values in memory, so it never calls this module.
 jest.mock('react-native-nitro-modules', () => ({}))
-jest.mock('expo-crypto', () => require('node:crypto'))
+jest.mock('expo-crypto', () => {
+  const nodeCrypto = require('node:crypto')
+  return {
+    ...nodeCrypto,
+    CryptoDigestAlgorithm: { SHA1: 'sha1' },
+    digestStringAsync: async (algorithm, text) =>
+      nodeCrypto.hash(algorithm, text)
+  }
+})
+// expo-sqlite has no mock of its own. test/expo-sqlite-client.ts supplies a client.
+jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }))
 jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),
   useCSSVariable: names =>

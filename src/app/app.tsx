@@ -1,5 +1,6 @@
 import '@/global.css'
 
+import { preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native'
 import { type ReactElement, useState } from 'react'
@@ -15,12 +16,16 @@ import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/services-context'
 
 import { DatabaseProvider } from './database-provider'
+import { ErrorBoundary } from './error-boundary'
 import { RootNavigator } from './root-navigator'
 
 const HERO_UI_CONFIG: HeroUINativeConfig = {
   toast: 'disabled',
   devInfo: { stylingPrinciples: false }
 }
+
+// DatabaseProvider hides the splash screen once there is a screen to show.
+void preventAutoHideAsync()
 
 export function App({ services }: { services: Services }): ReactElement {
   const [settingsStore] = useState(() =>
@@ -37,7 +42,9 @@ export function App({ services }: { services: Services }): ReactElement {
                 <StatusBar style="auto" />
                 <View className="flex-1 bg-background">
                   <DatabaseProvider>
-                    <RootNavigator />
+                    <ErrorBoundary crashReporter={services.crashReporter}>
+                      <RootNavigator />
+                    </ErrorBoundary>
                   </DatabaseProvider>
                 </View>
                 <ToastHost />

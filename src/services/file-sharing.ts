@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
 
@@ -16,13 +16,21 @@ export interface FileSharing {
   pickFile(): Promise<Pick<Blob, 'size' | 'arrayBuffer'> | null>
 }
 
+/** An export is deleted only by the next one: the receiving app may read it after the share sheet closes. */
+function resetExportDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'exports')
+  if (directory.exists) directory.delete()
+  directory.create()
+  return directory
+}
+
 export const deviceFileSharing: FileSharing = {
   async shareText(text) {
     await Share.share({ message: text })
   },
   async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name)
-    file.create({ overwrite: true })
+    const file = new File(resetExportDirectory(), name)
+    file.create()
     file.write(bytes)
     await shareAsync(file.uri, { mimeType })
   },
