@@ -1,3 +1,4 @@
+import type { GenRule } from '@/data/shared/gen-rule'
 import { DEFAULT_ARM_SPAN_M } from '@/data/shared/limits'
 import type { ProblemHold } from '@/data/shared/problem'
 import type { Point } from '@/data/shared/wall'
@@ -8,7 +9,9 @@ import type { WallLayout } from '@/lib/geometry/wall-layout'
 import { createSurfaceProjection } from '@/lib/geometry/wall-surface'
 import { runToCompletion } from '@/lib/scheduling/sliced-task'
 
+import { createHoldGrid, createTestLayout } from './factories'
 import { resolveProblem } from './problem-checker'
+import { createSyntheticHolds, removeRatings } from './synthetic-wall'
 
 const PATH_SAMPLE_COUNT = 1000
 
@@ -25,6 +28,40 @@ export function createTestRequest(
     avoidedKeys: new Set(),
     ...overrides
   }
+}
+
+export function createForceRule(
+  holdId: string,
+  role: 'start' | 'end' | null = null
+): GenRule {
+  return { kind: 'forceHold', payload: { holdId, role } }
+}
+
+export function createExcludeRule(holdId: string): GenRule {
+  return { kind: 'excludeHold', payload: { holdId } }
+}
+
+/** Returns the test wall with those holds of the grid whose ids match. */
+export function createGridLayout(holdIdPattern: RegExp): WallLayout {
+  return createTestLayout(
+    {},
+    createHoldGrid().filter(hold => holdIdPattern.test(hold.id))
+  )
+}
+
+/** Returns a 3 × 3 m wall at 40° with random, unrated holds at least 0.15 m from its edges. */
+export function createFirstWallLayout(
+  holdCount: number,
+  seed: number
+): WallLayout {
+  const holds = removeRatings(createSyntheticHolds(holdCount, seed)).map(
+    hold => ({
+      ...hold,
+      x: 0.05 + 0.9 * hold.x,
+      y: 0.05 + 0.9 * hold.y
+    })
+  )
+  return createTestLayout({ angleDeg: 40 }, holds)
 }
 
 /** Returns null if generation fails. */

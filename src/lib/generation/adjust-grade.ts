@@ -14,7 +14,11 @@ import {
   type GradedProblem,
   gradeProblem
 } from './graded-problem'
-import { findReplacement, type Replacement } from './replace-hold'
+import {
+  findReplacement,
+  PREFERRED_SHIFT_M,
+  type Replacement
+} from './replace-hold'
 import { createSearchSpace, type SearchSpace } from './search-space'
 
 const GRADE_STEPS = { easier: -1, harder: 1 }
@@ -22,6 +26,8 @@ const GRADE_STEPS = { easier: -1, harder: 1 }
 const ACCEPTED_GRADE_ERROR = 0.3
 const MIN_GRADE_CHANGE = 0.5
 const MAX_REPLACEMENT_COUNT = 8
+/** The second distance serves walls that have few holds. */
+const MAX_SHIFTS_M = [PREFERRED_SHIFT_M, 0.75]
 
 export type GradeDirection = keyof typeof GRADE_STEPS
 
@@ -51,18 +57,35 @@ export function adjustGrade(
   )
   if (original.moveOrder.moves.length === 0) return null
 
-  const originalGrade = clampGrade(original.unclampedGrade)
-  const targetGrade = clampGrade(originalGrade + GRADE_STEPS[request.direction])
-  const replacements = findReplacements(space, original, targetGrade)
-  const adjusted = replacements.at(-1)?.problem ?? original
-  if (Math.abs(getGradeError(adjusted, originalGrade)) < MIN_GRADE_CHANGE)
-    return null
+  const targetGrade = clampGrade(
+    original.grade + GRADE_STEPS[request.direction]
+  )
+  if (getGradeError(original, targetGrade) < MIN_GRADE_CHANGE) return null
 
+  for (const maxShiftM of MAX_SHIFTS_M) {
+    const replacements = findReplacements(
+      space,
+      original,
+      targetGrade,
+      maxShiftM
+    )
+    const adjusted = replacements.at(-1)?.problem ?? original
+    if (getGradeError(adjusted, original.grade) >= MIN_GRADE_CHANGE) {
+      return applyReplacements(request.holds, replacements)
+    }
+  }
+  return null
+}
+
+function applyReplacements(
+  holds: ProblemHold[],
+  replacements: Replacement[]
+): GradeAdjustment {
   const newIdsByOldId = new Map(
     replacements.map(({ oldHold, newHold }) => [oldHold.id, newHold.id])
   )
   return {
-    holds: request.holds.map(({ holdId, role }) => ({
+    holds: holds.map(({ holdId, role }) => ({
       holdId: newIdsByOldId.get(holdId) ?? holdId,
       role
     })),
@@ -86,7 +109,8 @@ function sortByMoveOrder(holds: HoldsByRole): HoldsByRole {
 function findReplacements(
   space: SearchSpace,
   original: GradedProblem,
-  targetGrade: number
+  targetGrade: number,
+  maxShiftM: number
 ): Replacement[] {
   const getError = (problem: GradedProblem): number =>
     Math.abs(problem.unclampedGrade - targetGrade)
@@ -98,7 +122,10 @@ function findReplacements(
     replacements.length < MAX_REPLACEMENT_COUNT
   ) {
     const best = remainingHolds
-      .flatMap(hold => findReplacement(space, problem, hold, targetGrade) ?? [])
+      .flatMap(
+        hold =>
+          findReplacement(space, problem, hold, targetGrade, maxShiftM) ?? []
+      )
       .sort(
         (first, second) => getError(first.problem) - getError(second.problem)
       )

@@ -10,7 +10,8 @@ import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { isEndAboveStart } from './graded-problem'
 import { MIN_SPACING_M } from './quality-checks'
-import { getClearanceM, selectHold } from './select-hold'
+import { findHoldsInRadius } from './reach-graph'
+import { getClearanceM, getSearchRadiusM, selectHold } from './select-hold'
 import {
   MATCHED_DIFFICULTY_OFFSET,
   selectPairHold,
@@ -18,7 +19,7 @@ import {
   type TryContext
 } from './select-start'
 
-const END_PAIR_PROBABILITY = 0.15
+const END_PAIR_PROBABILITY = 0.18
 const MAX_DIFFICULTY_CORRECTION = 0.7
 /** An earlier hold nearer than this many planned moves makes a move skippable. */
 const MIN_CLEARANCE_RATIO = 1.35
@@ -26,6 +27,7 @@ const MIN_CLEARANCE_RATIO = 1.35
 const COST_WEIGHTS = {
   distanceError: 6,
   skippableMove: 4,
+  sideBranch: 2,
   crowding: 5,
   descentM: 4
 }
@@ -61,23 +63,31 @@ function selectHandHold(
   sequence: SurfaceHold[],
   stepIndex: number
 ): SurfaceHold | null {
-  const { space, plan } = context
+  const { space, plan, noise } = context
   const { positionM, forcedHold } = plan.steps[stepIndex]
-  const neighbors = space.graph.getNeighbors(sequence[sequence.length - 1])
-  if (forcedHold)
-    return neighbors.includes(forcedHold) && !sequence.includes(forcedHold)
-      ? forcedHold
-      : null
-
-  const reservedHolds = listSequenceHolds(space.rules.forcedHolds)
   const getMoveCost = createMoveCost(context, sequence)
-  return selectHold(
-    neighbors,
-    { positionM, difficulty: getNextDifficulty(context, sequence) },
-    hold =>
-      !reservedHolds.includes(hold) && canFinish(context, hold, stepIndex)
-        ? getMoveCost(hold)
-        : Infinity
+  if (forcedHold) return getMoveCost(forcedHold) < Infinity ? forcedHold : null
+
+  const target = { positionM, difficulty: getNextDifficulty(context, sequence) }
+  const reservedHolds = listSequenceHolds(space.rules.forcedHolds)
+  const getCost = (hold: SurfaceHold): number =>
+    reservedHolds.includes(hold) ||
+    !canFinish(context, sequence, hold, stepIndex)
+      ? Infinity
+      : getMoveCost(hold)
+  // The few holds around the target nearly always include the best neighbour.
+  const nearbyHolds = findHoldsInRadius(
+    space.allowedHolds.hand,
+    positionM,
+    getSearchRadiusM(noise)
+  )
+  return (
+    selectHold(nearbyHolds, target, getCost) ??
+    selectHold(
+      space.graph.getNeighbors(sequence[sequence.length - 1]),
+      target,
+      getCost
+    )
   )
 }
 
@@ -96,11 +106,10 @@ function selectEndHolds(
     (isPair ? 0 : MATCHED_DIFFICULTY_OFFSET)
   const getMoveCost = createMoveCost(context, sequence)
   const first = selectHold(
-    space.allowedHolds.end,
+    findHoldsInRadius(space.allowedHolds.end, lastM, space.reachM),
     { positionM, difficulty },
     hold =>
       (!forcedHold || hold === forcedHold) &&
-      getDistance(lastM, hold.positionM) <= space.reachM &&
       isEndAboveStart({ start, end: [hold] })
         ? getMoveCost(hold)
         : Infinity
@@ -129,33 +138,39 @@ function getNextDifficulty(
   )
 }
 
-/** Returns whether the remaining moves can still rise to the end zone. */
+/** Returns whether an unused end hold is still in range of the remaining moves. */
 function canFinish(
   { space, plan }: TryContext,
+  sequence: SurfaceHold[],
   hold: SurfaceHold,
   stepIndex: number
 ): boolean {
-  const remainingMoveCount = plan.steps.length - 1 - stepIndex
-  const riseM = space.allowedHolds.end[0].positionM.y - hold.positionM.y
-  return riseM <= remainingMoveCount * space.reachM
+  const rangeM = (plan.steps.length - 1 - stepIndex) * space.reachM
+  return space.allowedHolds.end.some(
+    end =>
+      getDistance(hold.positionM, end.positionM) <= rangeM &&
+      end !== hold &&
+      !sequence.includes(end)
+  )
 }
 
 /** Returns the cost of moving from the last hold of `sequence` to a hold. */
 function createMoveCost(
-  { plan, random, noise }: TryContext,
+  { space, plan, random, noise }: TryContext,
   sequence: SurfaceHold[]
 ): (hold: SurfaceHold) => number {
   const lastM = sequence[sequence.length - 1].positionM
   const earlierHolds = sequence.slice(0, -1)
   return hold => {
-    if (sequence.includes(hold)) return Infinity
-
     const distanceM = getDistance(lastM, hold.positionM)
+    if (distanceM > space.reachM || sequence.includes(hold)) return Infinity
+
     const clearanceM = getClearanceM(hold, earlierHolds)
     return (
       COST_WEIGHTS.distanceError * (distanceM / plan.moveDistanceM - 1) ** 2 +
       COST_WEIGHTS.skippableMove *
         Math.max(MIN_CLEARANCE_RATIO - clearanceM / plan.moveDistanceM, 0) +
+      COST_WEIGHTS.sideBranch * Number(clearanceM < distanceM) +
       COST_WEIGHTS.crowding *
         Number(Math.min(distanceM, clearanceM) < MIN_SPACING_M) +
       COST_WEIGHTS.descentM * Math.max(lastM.y - hold.positionM.y, 0) +

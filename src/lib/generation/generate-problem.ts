@@ -3,24 +3,28 @@ import type { ProblemHold } from '@/data/shared/problem'
 import type { WallLayout } from '@/lib/geometry/wall-layout'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
-import { type FailureCause, findProvenCause } from './failure-cause'
+import { findConflictingRuleKinds } from './conflicting-rules'
 import {
-  type GenerationRequest,
-  type GenerationSettings,
-  GRADE_TOLERANCE
+  type FailureCause,
+  findProvenCause,
+  getSearchCause
+} from './failure-cause'
+import type {
+  GenerationRequest,
+  GenerationSettings
 } from './generation-request'
 import { findNearestSettings } from './nearest-settings'
 import { scaleProgress } from './scale-progress'
-import { getTryLimit, searchProblem } from './search-problem'
-import { createSearchSpace } from './search-space'
+import { searchProblem } from './search-problem'
+import { createSearchSpace, type SearchSpace } from './search-space'
 
-/** The progress at which the search ends and the search for other settings begins. */
+/** The progress at which the search ends and the explanation of a failure begins. */
 const SEARCH_PROGRESS = 0.7
 
 export interface GenerationFailure {
   status: 'failed'
   cause: FailureCause
-  /** Removing the rules of any one of these kinds removes `cause`. Often empty. */
+  /** The request succeeds without the rules of any one of these kinds. Often empty. */
   conflictingRuleKinds: GenRule['kind'][]
   /** The request succeeds with these values and the same rules. */
   nearestSettings: GenerationSettings | null
@@ -38,65 +42,36 @@ export function* generateProblem(
   yield 0
 
   const provenCause = yield* findProvenCause(space, request)
-  if (provenCause) {
-    return {
-      status: 'failed',
-      cause: provenCause,
-      conflictingRuleKinds: yield* findConflictingRuleKinds(
-        layout,
-        request,
-        provenCause
-      ),
-      nearestSettings: yield* findNearestSettings(space, request)
-    }
-  }
+  if (provenCause) return yield* explainFailure(space, request, provenCause)
 
-  const search = searchProblem(
+  const search = searchProblem(space, request, {
+    avoidedKeys: request.avoidedKeys
+  })
+  const { holds, grades } = yield* scaleProgress(search, 0, SEARCH_PROGRESS)
+  if (holds) return { status: 'generated', holds }
+
+  const explanation = explainFailure(
     space,
     request,
-    getTryLimit(space),
-    request.avoidedKeys
+    getSearchCause(request.grade, grades)
   )
-  const { holds, nearestGradeError } = yield* scaleProgress(
-    search,
-    0,
-    SEARCH_PROGRESS
-  )
-  if (holds) return { status: 'generated', holds }
-  return {
-    status: 'failed',
-    cause: getSearchCause(nearestGradeError),
-    conflictingRuleKinds: [],
-    nearestSettings: yield* scaleProgress(
-      findNearestSettings(space, request),
-      SEARCH_PROGRESS,
-      1
-    )
-  }
+  return yield* scaleProgress(explanation, SEARCH_PROGRESS, 1)
 }
 
-function getSearchCause(nearestGradeError: number): FailureCause {
-  if (
-    !Number.isFinite(nearestGradeError) ||
-    Math.abs(nearestGradeError) <= GRADE_TOLERANCE
-  ) {
-    return { code: 'NO_MATCH' }
-  }
-  return { code: nearestGradeError > 0 ? 'GRADE_TOO_LOW' : 'GRADE_TOO_HIGH' }
-}
-
-function* findConflictingRuleKinds(
-  layout: WallLayout,
+function* explainFailure(
+  space: SearchSpace,
   request: GenerationRequest,
   cause: FailureCause
-): SlicedTask<GenRule['kind'][]> {
-  const kinds: GenRule['kind'][] = []
-  for (const kind of new Set(request.rules.map(rule => rule.kind))) {
-    const rules = request.rules.filter(rule => rule.kind !== kind)
-    const space = createSearchSpace(layout, { ...request, rules })
-    yield 0
-    const remainingCause = yield* findProvenCause(space, request)
-    if (remainingCause?.code !== cause.code) kinds.push(kind)
-  }
-  return kinds
+): SlicedTask<GenerationFailure> {
+  const conflictingRuleKinds = yield* scaleProgress(
+    findConflictingRuleKinds(space.layout, request),
+    0,
+    0.5
+  )
+  const nearestSettings = yield* scaleProgress(
+    findNearestSettings(space, request),
+    0.5,
+    1
+  )
+  return { status: 'failed', cause, conflictingRuleKinds, nearestSettings }
 }

@@ -1,11 +1,7 @@
 import type { GenRule } from '@/data/shared/gen-rule'
 import type { GenParams, ProblemLength } from '@/data/shared/problem'
 
-/** Both limits are inclusive. */
-export interface Range {
-  min: number
-  max: number
-}
+import type { Range } from './range'
 
 export const MOVE_COUNT_RANGES: Record<ProblemLength, Range> = {
   short: { min: 4, max: 6 },

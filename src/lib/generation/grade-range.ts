@@ -4,17 +4,14 @@ import type { WallLayout } from '@/lib/geometry/wall-layout'
 import { clampGrade } from '@/lib/grading/grade-formula'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
-import { findProvenCause } from './failure-cause'
-import {
-  type GenerationOptions,
-  GRADE_TOLERANCE,
-  type Range
-} from './generation-request'
+import { findCauseForLength } from './failure-cause'
+import { type GenerationOptions, GRADE_TOLERANCE } from './generation-request'
+import { getRange, type Range } from './range'
 import { scaleProgress } from './scale-progress'
-import { getTryLimit, searchProblem } from './search-problem'
-import { createSearchSpace, type SearchSpace } from './search-space'
+import { searchProblem } from './search-problem'
+import { createSearchSpace } from './search-space'
 
-const TRY_LIMIT_FRACTION = 1 / 8
+const BUDGET_FRACTION = 1 / 8
 /** Fixed, so that a wall shows the same range every time. */
 const SEED = 1
 
@@ -28,41 +25,24 @@ export function* estimateGradeRange(
   request: GradeRangeRequest
 ): SlicedTask<Range | null> {
   const space = createSearchSpace(layout, request)
-  const cause = yield* findProvenCause(space, {
-    ...request,
-    grade: 0,
-    seed: SEED
-  })
-  if (cause && !cause.code.startsWith('GRADE')) return null
+  const { length } = request
+  if (yield* findCauseForLength(space, length)) return null
 
-  const easiest = yield* scaleProgress(
-    findNearestEstimate(space, MIN_GRADE, request.length),
-    0,
-    0.5
+  const [easySearch, hardSearch] = [MIN_GRADE, MAX_GRADE].map(grade =>
+    searchProblem(
+      space,
+      { grade, length, seed: SEED },
+      { budgetFraction: BUDGET_FRACTION }
+    )
   )
-  const hardest = yield* scaleProgress(
-    findNearestEstimate(space, MAX_GRADE, request.length),
-    0.5,
-    1
-  )
-  const estimates = [easiest, hardest].filter(Number.isFinite)
-  if (estimates.length === 0) return null
+  const easy = yield* scaleProgress(easySearch, 0, 0.5)
+  const hard = yield* scaleProgress(hardSearch, 0.5, 1)
+  const grades = [...easy.grades, ...hard.grades]
+  if (grades.length === 0) return null
+
+  const { min, max } = getRange(grades)
   return {
-    min: clampGrade(Math.ceil(Math.min(...estimates) - GRADE_TOLERANCE)),
-    max: clampGrade(Math.floor(Math.max(...estimates) + GRADE_TOLERANCE))
+    min: Math.ceil(clampGrade(min - GRADE_TOLERANCE)),
+    max: Math.floor(clampGrade(max + GRADE_TOLERANCE))
   }
-}
-
-function* findNearestEstimate(
-  space: SearchSpace,
-  grade: number,
-  length: ProblemLength
-): SlicedTask<number> {
-  const tryLimit = Math.ceil(getTryLimit(space) * TRY_LIMIT_FRACTION)
-  const { nearestGradeError } = yield* searchProblem(
-    space,
-    { grade, length, seed: SEED },
-    tryLimit
-  )
-  return grade + nearestGradeError
 }

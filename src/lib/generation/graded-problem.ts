@@ -13,6 +13,9 @@ export interface GradedProblem {
   /** Start, hand and end holds are listed in climbing order. */
   holds: HoldsByRole
   moveOrder: MoveOrder
+  /** The estimate, 0–12. */
+  grade: number
+  /** Guides replacements where the estimate is saturated. */
   unclampedGrade: number
 }
 
@@ -23,15 +26,21 @@ export function gradeProblem(
   const moveOrder = getMoveOrder(holds)
   const meanDifficulty = getMeanDifficulty(listSequenceHolds(holds))
   const unclampedGrade = getUnclampedGrade(baseGrade, meanDifficulty, moveOrder)
-  return { holds, moveOrder, unclampedGrade }
+  return { holds, moveOrder, grade: clampGrade(unclampedGrade), unclampedGrade }
 }
 
-/** Positive when `problem` is harder than `targetGrade`. */
 export function getGradeError(
   problem: GradedProblem,
   targetGrade: number
 ): number {
-  return clampGrade(problem.unclampedGrade) - targetGrade
+  return Math.abs(problem.grade - targetGrade)
+}
+
+export function roundsToGrade(
+  problem: GradedProblem,
+  targetGrade: number
+): boolean {
+  return Math.round(problem.grade) === targetGrade
 }
 
 /** Also true while either role has no hold. */

@@ -5,10 +5,10 @@ import { pickItem, pickNumber, type Random } from '@/lib/random/seeded-random'
 import { getPolylineLength } from './polyline'
 import { getHeightRangeM, type SearchSpace } from './search-space'
 
-const START_HEIGHT_M = 1.25
-const START_HEIGHT_SPREAD_M = 0.25
-const END_HEIGHT_SPREAD_M = 0.2
-const WIDTH_STEP_COUNT = 12
+const MAX_START_HEIGHT_M = 1.4
+const START_HEIGHT_SPREAD_M = 0.3
+const END_HEIGHT_SPREAD_M = 0.25
+const WIDTH_STEP_M = 0.25
 
 interface LineShape {
   /** Corners from start to end, as fractions of the line's width and rise. */
@@ -19,16 +19,21 @@ interface LineShape {
 const SIMPLE_SHAPES: Record<string, LineShape> = {
   diagonal: { x: [0, 1], y: [0, 1] },
   lowTraverse: { x: [0, 0.85, 1], y: [0, 0.3, 1] },
-  highTraverse: { x: [0, 0.15, 1], y: [0, 0.7, 1] },
-  chevron: { x: [0, 1, 0.3], y: [0, 0.5, 1] },
-  arc: { x: [0, 1, 1, 0], y: [0, 0.2, 0.8, 1] }
+  middleTraverse: { x: [0, 0.1, 0.9, 1], y: [0, 0.35, 0.6, 1] },
+  highTraverse: { x: [0, 0.15, 1], y: [0, 0.6, 1] },
+  chevron: { x: [0, 1, 1, 0.3], y: [0, 0.35, 0.65, 1] },
+  arc: { x: [0, 1, 1, 0.15, 0], y: [0, 0.15, 0.6, 0.8, 1] }
 }
 
-/** For problems too long for any simple shape on this wall. */
-const FOLDED_SHAPES: Record<string, LineShape> = {
-  twoTraverses: { x: [0, 1, 1, 0], y: [0, 0, 0.95, 1] },
-  threeTraverses: { x: [0, 1, 1, 0, 0, 1], y: [0, 0.05, 0.4, 0.6, 0.95, 1] },
-  downclimb: { x: [0, 0, 0.35, 0.65, 1, 1], y: [0, 0.85, 0.85, 0.1, 0.1, 1] }
+/** For a problem too long for any simple shape on this wall. */
+const TWO_TRAVERSES: LineShape = { x: [0, 1, 1, 0], y: [0, 0, 0.85, 1] }
+const THREE_TRAVERSES: LineShape = {
+  x: [0, 1, 1, 0, 0, 1],
+  y: [0, 0.1, 0.4, 0.55, 0.85, 1]
+}
+const DOWNCLIMB: LineShape = {
+  x: [0, 0, 0.35, 0.65, 1, 1],
+  y: [0, 0.75, 0.75, 0.1, 0.1, 1]
 }
 
 /** Returns a random line from the start zone to the end zone, about `lengthM` long if it fits. */
@@ -52,25 +57,17 @@ export function planLine(
   const simpleShapes = Object.values(SIMPLE_SHAPES).filter(shape =>
     isLongEnough(shape, maxWidthM)
   )
+  const foldedShapes = [
+    TWO_TRAVERSES,
+    riseM > maxWidthM / 2 ? THREE_TRAVERSES : DOWNCLIMB
+  ]
   const shape = pickItem(
     random,
-    simpleShapes.length > 0
-      ? simpleShapes
-      : [
-          FOLDED_SHAPES.twoTraverses,
-          FOLDED_SHAPES.twoTraverses,
-          riseM > maxWidthM * 0.7
-            ? FOLDED_SHAPES.threeTraverses
-            : FOLDED_SHAPES.downclimb
-        ]
+    simpleShapes.length > 0 ? simpleShapes : foldedShapes
   )
   let widthM = 0
-  for (
-    let step = 1;
-    step <= WIDTH_STEP_COUNT && !isLongEnough(shape, widthM);
-    step++
-  ) {
-    widthM = (maxWidthM * step) / WIDTH_STEP_COUNT
+  while (widthM < maxWidthM && !isLongEnough(shape, widthM)) {
+    widthM = Math.min(widthM + WIDTH_STEP_M, maxWidthM)
   }
 
   const offsetM = pickNumber(random, leftM, rightM - widthM)
@@ -90,7 +87,8 @@ function pickHeights(
   const startZone = getHeightRangeM(allowedHolds.start)
   const endZone = getHeightRangeM(allowedHolds.end)
   const preferredStartM =
-    Math.min(START_HEIGHT_M, startZone.max) - random() * START_HEIGHT_SPREAD_M
+    Math.min(MAX_START_HEIGHT_M, startZone.max) -
+    random() * START_HEIGHT_SPREAD_M
   const preferredEndM =
     Math.min(layout.heightM, endZone.max) - random() * END_HEIGHT_SPREAD_M
   const startM = clampToRange(

@@ -34,8 +34,11 @@ const GRADES_PER_MOVE_M =
   GRADES_PER_MEAN_MOVE_M + MAX_TO_MEAN_MOVE_RATIO * GRADES_PER_MAX_MOVE_M
 
 /** The part of a move that advances along the line; the rest changes sides. */
-const ADVANCE_RATIO = 0.82
+const ADVANCE_RATIO = 0.78
 const MAX_SIDE_OFFSET_M = 0.22
+/** A target beyond the wall's easiest or hardest holds prefers them more strongly. */
+const DIFFICULTY_MARGIN = 0.5
+const RANDOM_MOVE_COUNT_PROBABILITY = 0.4
 
 /** An ideal problem, which the sequence then approximates with real holds. */
 export interface Plan {
@@ -85,20 +88,24 @@ function solveGrade(
 ): Omit<Plan, 'steps'> {
   const remainingGrade = grade - baseGrade
   const moveGrade = GRADES_PER_MOVE_M * Math.min(preferredDistanceM, reachM)
-  const difficulty = clampToRange(
-    (remainingGrade - moveGrade) / GRADES_PER_DIFFICULTY,
-    difficultyRange.min,
-    difficultyRange.max
-  )
-  const distanceM =
-    (remainingGrade - GRADES_PER_DIFFICULTY * difficulty) / GRADES_PER_MOVE_M
+  const { min, max } = difficultyRange
+  const difficulty = (remainingGrade - moveGrade) / GRADES_PER_DIFFICULTY
+  const holdGrade = GRADES_PER_DIFFICULTY * clampToRange(difficulty, min, max)
   return {
-    difficulty,
-    moveDistanceM: clampToRange(distanceM, MIN_MOVE_DISTANCE_M, reachM)
+    difficulty: clampToRange(
+      difficulty,
+      min - DIFFICULTY_MARGIN,
+      max + DIFFICULTY_MARGIN
+    ),
+    moveDistanceM: clampToRange(
+      (remainingGrade - holdGrade) / GRADES_PER_MOVE_M,
+      MIN_MOVE_DISTANCE_M,
+      reachM
+    )
   }
 }
 
-/** Of two random counts, returns the one that better fits the distance to climb. */
+/** Usually returns the count that best fits the distance to climb. */
 function pickMoveCount(
   { allowedHolds, rules }: SearchSpace,
   length: ProblemLength,
@@ -111,16 +118,10 @@ function pickMoveCount(
   const distanceM = rules.pathM
     ? getPolylineLength(rules.pathM)
     : getHeightRangeM(allowedHolds.end).max -
-      getHeightRangeM(allowedHolds.start).min
-  const [first, second] = [
-    pickInteger(random, min, max),
-    pickInteger(random, min, max)
-  ]
-  return clampToRange(
-    Math.round(distanceM / advanceM),
-    Math.min(first, second),
-    Math.max(first, second)
-  )
+      getHeightRangeM(allowedHolds.start).max
+  return random() < RANDOM_MOVE_COUNT_PROBABILITY
+    ? pickInteger(random, min, max)
+    : clampToRange(Math.round(distanceM / advanceM + random()), min, max)
 }
 
 /** Shifts points left and right in turn, so that hands alternate. Traverses stay level. */

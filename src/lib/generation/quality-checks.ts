@@ -1,3 +1,4 @@
+import { getDistance } from '@/lib/geometry/distance'
 import {
   type HoldsByRole,
   listSequenceHolds
@@ -5,12 +6,12 @@ import {
 import { getMoveCount } from '@/lib/grading/move-order'
 
 import type { GradedProblem } from './graded-problem'
+import { DISTANCE_TOLERANCE_M } from './reach-graph'
 import { getClearanceM } from './select-hold'
 
 export const MIN_SPACING_M = 0.2
+const MAX_CROSSING_M = 0.4
 const MIN_NEEDED_MOVE_RATIO = 0.6
-/** On a grid of holds, equal distances differ by rounding errors. */
-const DISTANCE_TOLERANCE_M = 1e-6
 
 /** Returns the number of hand holds too near another hold of the sequence. */
 export function countCrowdedHolds(holds: HoldsByRole): number {
@@ -46,11 +47,35 @@ export function countMovesAfterEnd({
   return endIndex < 0 ? 0 : holds.hand.length - endIndex
 }
 
-/** Returns the number of hand holds whose move number differs from their listed order. */
-export function countReorderedMoves({
+/**
+ * Returns, for each hand hold, how much farther the next hold is from it than
+ * from the nearest earlier hold. A climber skips a hold with a large detour.
+ */
+export function getDetoursM({
   holds,
-  moveOrder
-}: GradedProblem): number {
-  return holds.hand.filter((hold, index) => moveOrder.moves[index].to !== hold)
-    .length
+  moveOrder: { moves }
+}: GradedProblem): number[] {
+  return moves
+    .slice(1, holds.hand.length + 1)
+    .map(
+      (move, index) =>
+        getDistance(moves[index].to.positionM, move.to.positionM) -
+        move.distanceM
+    )
+}
+
+/** Returns how often the hands cross, if they alternate and begin with the better hand. */
+export function countHandCrossings({ start, hand, end }: HoldsByRole): number {
+  const sequence = [start[start.length - 1], ...hand, end[0]]
+  const leftFirstOffsetsM = sequence
+    .slice(1)
+    .map(
+      (hold, index) =>
+        (hold.positionM.x - sequence[index].positionM.x) *
+        (index % 2 === 0 ? 1 : -1)
+    )
+  return Math.min(
+    leftFirstOffsetsM.filter(offsetM => offsetM < -MAX_CROSSING_M).length,
+    leftFirstOffsetsM.filter(offsetM => offsetM > MAX_CROSSING_M).length
+  )
 }

@@ -2,6 +2,9 @@ import type { Point } from '@/data/shared/wall'
 import type { SurfaceHold } from '@/lib/geometry/wall-layout'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
+/** On a grid of holds, equal distances differ by rounding errors. */
+export const DISTANCE_TOLERANCE_M = 1e-6
+
 export interface ReachGraph {
   /** Returns the holds within reach of `hold`, itself included, lowest first. */
   getNeighbors(hold: SurfaceHold): SurfaceHold[]
@@ -53,17 +56,21 @@ export function findHoldsInRadius(
   radiusM: number
 ): SurfaceHold[] {
   const holds: SurfaceHold[] = []
+  const squaredRadius = radiusM * radiusM
+  const minX = x - radiusM
+  const maxX = x + radiusM
+  const startIndex = findHeightIndex(sortedHolds, y - radiusM)
+  const endIndex = findHeightIndex(
+    sortedHolds,
+    y + radiusM + DISTANCE_TOLERANCE_M
+  )
   // The hottest loop of the search: it avoids calls and square roots.
-  for (
-    let index = findHeightIndex(sortedHolds, y - radiusM);
-    index < sortedHolds.length;
-    index++
-  ) {
+  for (let index = startIndex; index < endIndex; index++) {
     const { positionM } = sortedHolds[index]
+    if (positionM.x < minX || positionM.x > maxX) continue
     const deltaX = positionM.x - x
     const deltaY = positionM.y - y
-    if (deltaY > radiusM) break
-    if (deltaX * deltaX + deltaY * deltaY <= radiusM * radiusM) {
+    if (deltaX * deltaX + deltaY * deltaY <= squaredRadius) {
       holds.push(sortedHolds[index])
     }
   }
@@ -71,7 +78,10 @@ export function findHoldsInRadius(
 }
 
 /** Returns the index of the first hold at or above `heightM`. */
-function findHeightIndex(sortedHolds: SurfaceHold[], heightM: number): number {
+export function findHeightIndex(
+  sortedHolds: SurfaceHold[],
+  heightM: number
+): number {
   let low = 0
   let high = sortedHolds.length
   while (low < high) {

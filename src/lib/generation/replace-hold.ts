@@ -1,13 +1,12 @@
-import { HOLD_ROLES } from '@/data/shared/problem'
+import type { HoldRole } from '@/data/shared/problem'
 import { getDistance } from '@/lib/geometry/distance'
 import type { SurfaceHold } from '@/lib/geometry/wall-layout'
+import { getHandDifficulty } from '@/lib/grading/grade-formula'
 import {
-  getHandDifficulty,
-  GRADES_PER_DIFFICULTY,
-  GRADES_PER_MAX_MOVE_M,
-  GRADES_PER_MEAN_MOVE_M
-} from '@/lib/grading/grade-formula'
-import { listSequenceHolds } from '@/lib/grading/holds-by-role'
+  type HoldsByRole,
+  listSequenceHolds
+} from '@/lib/grading/holds-by-role'
+import { pickItem, type Random } from '@/lib/random/seeded-random'
 
 import { countUnusableFeet } from './foot-support'
 import {
@@ -15,13 +14,14 @@ import {
   gradeProblem,
   isEndAboveStart
 } from './graded-problem'
+import { createGradePredictor } from './predict-grade'
 import { countMovesAfterEnd, MIN_SPACING_M } from './quality-checks'
 import { findHoldsInRadius } from './reach-graph'
 import type { SearchSpace } from './search-space'
-import { getClearanceM } from './select-hold'
+import { findCheapestHold, getClearanceM } from './select-hold'
 
-/** A replacement farther away than this would change the line. */
-const MAX_SHIFT_M = 0.45
+/** A replacement within this distance keeps the line. */
+export const PREFERRED_SHIFT_M = 0.45
 const MAX_GRADED_CANDIDATE_COUNT = 3
 const MIN_GRADE_IMPROVEMENT = 0.02
 
@@ -36,25 +36,18 @@ export function findReplacement(
   space: SearchSpace,
   problem: GradedProblem,
   oldHold: SurfaceHold,
-  targetGrade: number
+  targetGrade: number,
+  maxShiftM: number
 ): Replacement | null {
-  const { holds } = problem
-  const role = HOLD_ROLES.find(role => holds[role].includes(oldHold))
-  if (!role || listSequenceHolds(space.rules.forcedHolds).includes(oldHold))
-    return null
-
-  // A manual problem may start or end outside the zones.
-  const allowedHolds =
-    role !== 'hand' && space.allowedHolds[role].includes(oldHold)
-      ? space.allowedHolds[role]
-      : space.allowedHolds.hand
   const maxError =
     Math.abs(problem.unclampedGrade - targetGrade) - MIN_GRADE_IMPROVEMENT
   const predictGrade = createGradePredictor(problem, oldHold)
-  const candidates = findHoldsInRadius(
-    allowedHolds,
-    oldHold.positionM,
-    MAX_SHIFT_M
+  const candidates = listSubstitutes(
+    space,
+    problem,
+    oldHold,
+    targetGrade,
+    maxShiftM
   )
     .map(hold => ({ hold, error: Math.abs(predictGrade(hold) - targetGrade) }))
     .filter(({ error }) => error < maxError)
@@ -63,56 +56,80 @@ export function findReplacement(
   let gradedCount = 0
   for (const { hold: newHold } of candidates) {
     if (!canReplace(problem, oldHold, newHold, space.reachM)) continue
-    const newProblem = gradeProblem(space.baseGrade, {
-      ...holds,
-      [role]: holds[role].map(hold => (hold === oldHold ? newHold : hold))
-    })
+    const newProblem = replaceHold(space, problem, oldHold, newHold)
     if (
-      Math.abs(newProblem.unclampedGrade - targetGrade) < maxError &&
-      keepsStructure(problem, newProblem)
+      newProblem &&
+      Math.abs(newProblem.unclampedGrade - targetGrade) < maxError
     ) {
       return { oldHold, newHold, problem: newProblem }
     }
-    if (++gradedCount === MAX_GRADED_CANDIDATE_COUNT) break
+    gradedCount += 1
+    if (gradedCount === MAX_GRADED_CANDIDATE_COUNT) break
   }
   return null
 }
 
-/** Predicts the grade in constant time, assuming that the move order stays the same. */
-function createGradePredictor(
-  { holds, moveOrder, unclampedGrade }: GradedProblem,
-  oldHold: SurfaceHold
-): (newHold: SurfaceHold) => number {
-  const { moves, maxMoveDistanceM } = moveOrder
-  const holdCount = listSequenceHolds(holds).length
-  const changedMoves = moves.filter(
-    ({ from, to }) => from === oldHold || to === oldHold
+/** Replaces a random hold with a random one that keeps the sequence within reach. */
+export function replaceRandomHold(
+  space: SearchSpace,
+  problem: GradedProblem,
+  targetGrade: number,
+  random: Random
+): GradedProblem | null {
+  const oldHold = pickItem(random, listSequenceHolds(problem.holds))
+  const newHold = findCheapestHold(
+    listSubstitutes(space, problem, oldHold, targetGrade, space.reachM),
+    random,
+    hold => (canReplace(problem, oldHold, hold, space.reachM) ? 0 : Infinity)
   )
-  const otherMaxM = moves.reduce(
-    (max, move) =>
-      changedMoves.includes(move) ? max : Math.max(max, move.distanceM),
-    0
-  )
+  return newHold && replaceHold(space, problem, oldHold, newHold)
+}
+
+/** Returns the holds within `radiusM` that the zones and rules allow instead of `oldHold`. */
+function listSubstitutes(
+  { allowedHolds, rules }: SearchSpace,
+  { holds, unclampedGrade }: GradedProblem,
+  oldHold: SurfaceHold,
+  targetGrade: number,
+  radiusM: number
+): SurfaceHold[] {
+  if (listSequenceHolds(rules.forcedHolds).includes(oldHold)) return []
+
+  const role = getRole(holds, oldHold)
+  // A manual problem may start or end outside the zones.
+  const isInZone = role !== 'hand' && allowedHolds[role].includes(oldHold)
+  // An easier problem never gets a poorer hold, nor a harder one a better hold.
+  const direction = Math.sign(targetGrade - unclampedGrade)
   const oldDifficulty = getHandDifficulty(oldHold)
-  return newHold => {
-    let maxM = otherMaxM
-    let addedM = 0
-    for (const { from, to, distanceM } of changedMoves) {
-      const newDistanceM = getDistance(
-        (from === oldHold ? to : from).positionM,
-        newHold.positionM
-      )
-      maxM = Math.max(maxM, newDistanceM)
-      addedM += newDistanceM - distanceM
-    }
-    return (
-      unclampedGrade +
-      (GRADES_PER_DIFFICULTY * (newHold.difficulty - oldDifficulty)) /
-        holdCount +
-      (GRADES_PER_MEAN_MOVE_M * addedM) / moves.length +
-      GRADES_PER_MAX_MOVE_M * (maxM - maxMoveDistanceM)
-    )
-  }
+  return findHoldsInRadius(
+    isInZone ? allowedHolds[role] : allowedHolds.hand,
+    oldHold.positionM,
+    radiusM
+  ).filter(
+    hold =>
+      direction * (hold.difficulty - oldDifficulty) >= 0 && hold !== oldHold
+  )
+}
+
+function getRole(holds: HoldsByRole, hold: SurfaceHold): HoldRole {
+  if (holds.start.includes(hold)) return 'start'
+  return holds.end.includes(hold) ? 'end' : 'hand'
+}
+
+/** Returns null if the replacement would damage the problem's structure. */
+function replaceHold(
+  space: SearchSpace,
+  problem: GradedProblem,
+  oldHold: SurfaceHold,
+  newHold: SurfaceHold
+): GradedProblem | null {
+  const { holds } = problem
+  const role = getRole(holds, oldHold)
+  const newProblem = gradeProblem(space.baseGrade, {
+    ...holds,
+    [role]: holds[role].map(hold => (hold === oldHold ? newHold : hold))
+  })
+  return keepsStructure(problem, newProblem) ? newProblem : null
 }
 
 /** Checks the spacing, and that no move exceeds `reachM` or grows if it already does. */

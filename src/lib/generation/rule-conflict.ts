@@ -6,6 +6,7 @@ import {
 } from '@/data/shared/problem'
 import { listSequenceHolds } from '@/lib/grading/holds-by-role'
 
+import { isSupporting } from './foot-support'
 import { MOVE_COUNT_RANGES } from './generation-request'
 import { isEndAboveStart } from './graded-problem'
 import type { RuleSet } from './rule-set'
@@ -25,6 +26,8 @@ export type RuleConflict =
       max: number
     }
   | { code: 'FORCED_HOLD_OFF_PATH'; holdId: string }
+  /** No hand hold is above a forced foot-type hold. */
+  | { code: 'FORCED_FOOT_UNUSABLE'; holdId: string }
   | { code: 'FORCED_END_NOT_ABOVE_START' }
   | {
       code: 'TOO_MANY_FORCED_HOLDS'
@@ -55,8 +58,9 @@ function findForcedHoldConflict({
   const excludedHold = Object.values(forcedHolds)
     .flat()
     .find(hold => excludedHoldIds.has(hold.id))
-  if (excludedHold)
+  if (excludedHold) {
     return { code: 'FORCED_HOLD_EXCLUDED', holdId: excludedHold.id }
+  }
 
   const { min, max } = rules.handDifficulty
   for (const hold of listSequenceHolds(forcedHolds)) {
@@ -71,8 +75,9 @@ function findForcedHoldConflict({
         max
       }
     }
-    if (!allowedHolds.hand.includes(hold))
+    if (!allowedHolds.hand.includes(hold)) {
       return { code: 'FORCED_HOLD_OFF_PATH', holdId }
+    }
   }
   return isEndAboveStart(forcedHolds)
     ? null
@@ -87,6 +92,12 @@ function findFootConflict({
   const minHoldCount = Math.max(footCount.min, forcedHolds.foot.length)
   if (footRule !== 'marked' && minHoldCount > 0) {
     return { code: 'FOOT_RULE_MARKS_NO_FEET', footRule }
+  }
+  const unusableFoot = forcedHolds.foot.find(
+    foot => !allowedHolds.hand.some(hand => isSupporting(foot, hand))
+  )
+  if (unusableFoot) {
+    return { code: 'FORCED_FOOT_UNUSABLE', holdId: unusableFoot.id }
   }
   const holdCount = allowedHolds.foot.length
   return holdCount < minHoldCount

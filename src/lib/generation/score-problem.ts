@@ -6,12 +6,17 @@ import {
 import type { MoveOrder } from '@/lib/grading/move-order'
 
 import { listUnsupportedHolds } from './foot-support'
-import { getGradeError, type GradedProblem } from './graded-problem'
+import {
+  getGradeError,
+  type GradedProblem,
+  roundsToGrade
+} from './graded-problem'
 import { getNearestDistance } from './polyline'
 import {
   countCrowdedHolds,
+  countHandCrossings,
   countMovesAfterEnd,
-  countReorderedMoves,
+  getDetoursM,
   hasShortcut
 } from './quality-checks'
 import { getMaxFootCount, type RuleSet } from './rule-set'
@@ -20,49 +25,67 @@ import { getMaxFootCount, type RuleSet } from './rule-set'
 export const DEFECT_PENALTY = 10
 
 const DEFECT_WEIGHTS = {
-  sideBranch: 4,
-  otherGrade: 1.5,
-  crowding: 1,
-  shortcut: 1,
-  missingFoot: 1
+  moveAfterEnd: 8,
+  otherGrade: 3,
+  crowding: 2,
+  shortcut: 2,
+  missingFoot: 2,
+  detour: 1
 }
 const STYLE_WEIGHTS = {
   gradeError: 1,
-  reorderedMove: 1,
+  detourM: 4,
+  handCrossing: 0.4,
+  lowFinish: 1,
   unevenDifficulty: 1,
   poorMatchedHold: 0.5,
-  longMove: 4,
+  longMoveM: 4,
+  shortMoveM: 10,
   descentM: 2,
   pathDistanceM: 10
 }
 
+const MAX_DETOUR_M = 0.2
 /** In human-set problems, the longest move relative to the median move. */
 const TYPICAL_MAX_MOVE_RATIO = 1.4
+/** A move shorter than this part of the mean feels like a hand adjustment. */
+const MIN_MOVE_RATIO = 0.6
 
-/** Returns a penalty that ranks valid problems: lower is better. */
+/** Returns a penalty that ranks valid sequences: lower is better. */
 export function getPenalty(
   problem: GradedProblem,
   targetGrade: number,
   rules: RuleSet
 ): number {
   const { holds, moveOrder } = problem
-  const gradeError = Math.abs(getGradeError(problem, targetGrade))
-  const isFootMissing =
-    getMaxFootCount(rules) > 0 && listUnsupportedHolds(holds).length > 0
+  const detourM = Math.max(...getDetoursM(problem))
+
   const defectWeight =
-    DEFECT_WEIGHTS.sideBranch * countMovesAfterEnd(problem) +
-    DEFECT_WEIGHTS.otherGrade * Number(gradeError >= 0.5) +
+    DEFECT_WEIGHTS.moveAfterEnd * countMovesAfterEnd(problem) +
+    DEFECT_WEIGHTS.otherGrade * Number(!roundsToGrade(problem, targetGrade)) +
     DEFECT_WEIGHTS.crowding * Number(countCrowdedHolds(holds) > 0) +
     DEFECT_WEIGHTS.shortcut * Number(hasShortcut(problem)) +
-    DEFECT_WEIGHTS.missingFoot * Number(isFootMissing)
+    DEFECT_WEIGHTS.detour * Number(detourM > MAX_DETOUR_M)
   return (
     DEFECT_PENALTY * defectWeight +
-    STYLE_WEIGHTS.gradeError * gradeError +
-    STYLE_WEIGHTS.reorderedMove * countReorderedMoves(problem) +
+    STYLE_WEIGHTS.gradeError * getGradeError(problem, targetGrade) +
+    STYLE_WEIGHTS.detourM * detourM +
+    STYLE_WEIGHTS.handCrossing * countHandCrossings(holds) +
+    STYLE_WEIGHTS.lowFinish * Number(hasLowFinish(holds)) +
     STYLE_WEIGHTS.pathDistanceM * getMeanPathDistanceM(holds, rules) +
     getDifficultyPenalty(holds) +
     getMovePenalty(moveOrder)
   )
+}
+
+export function getFootPenalty(holds: HoldsByRole, rules: RuleSet): number {
+  const isFootMissing =
+    getMaxFootCount(rules) > 0 && listUnsupportedHolds(holds).length > 0
+  return isFootMissing ? DEFECT_PENALTY * DEFECT_WEIGHTS.missingFoot : 0
+}
+
+function hasLowFinish({ hand, end }: HoldsByRole): boolean {
+  return hand.some(hold => hold.positionM.y >= end[0].positionM.y)
 }
 
 function getDifficultyPenalty(holds: HoldsByRole): number {
@@ -89,11 +112,20 @@ function getMovePenalty({
     maxMoveDistanceM - TYPICAL_MAX_MOVE_RATIO * meanMoveDistanceM,
     0
   )
+  const minDistanceM = Math.min(...moves.map(move => move.distanceM))
+  const deficitM = Math.max(
+    MIN_MOVE_RATIO * meanMoveDistanceM - minDistanceM,
+    0
+  )
   const descentM = moves.reduce(
     (sum, { from, to }) => sum + Math.max(from.positionM.y - to.positionM.y, 0),
     0
   )
-  return STYLE_WEIGHTS.longMove * excessM + STYLE_WEIGHTS.descentM * descentM
+  return (
+    STYLE_WEIGHTS.longMoveM * excessM +
+    STYLE_WEIGHTS.shortMoveM * deficitM +
+    STYLE_WEIGHTS.descentM * descentM
+  )
 }
 
 function getMeanPathDistanceM(holds: HoldsByRole, { pathM }: RuleSet): number {

@@ -4,7 +4,8 @@ import { getBaseGrade } from '@/lib/grading/grade-formula'
 import type { HoldsByRole } from '@/lib/grading/holds-by-role'
 import { getReachLimitM } from '@/lib/grading/reach-limit'
 
-import type { GenerationOptions, Range } from './generation-request'
+import type { GenerationOptions } from './generation-request'
+import { getRange, type Range } from './range'
 import {
   createReachGraph,
   findHoldsInRadius,
@@ -14,7 +15,7 @@ import { createRuleSet, type RuleSet } from './rule-set'
 
 const START_ZONE_FRACTION = 0.3
 const END_ZONE_FRACTION = 0.15
-const MAX_PATH_DISTANCE_M = 0.5
+export const MAX_PATH_DISTANCE_M = 0.5
 
 /** Everything that a search needs and that is the same for all grades and lengths. */
 export interface SearchSpace {
@@ -141,8 +142,4 @@ export function getHeightRangeM(sortedHolds: SurfaceHold[]): Range {
     min: sortedHolds[0].positionM.y,
     max: sortedHolds[sortedHolds.length - 1].positionM.y
   }
-}
-
-function getRange(values: number[]): Range {
-  return { min: Math.min(...values), max: Math.max(...values) }
 }

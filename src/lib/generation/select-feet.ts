@@ -21,12 +21,13 @@ import { findCheapestHold, getClearanceM } from './select-hold'
 
 /** One for each foot at the start. */
 const PREFERRED_FOOT_COUNT = 2
-const SEARCH_RADIUS_M = 1.2 * MAX_FOOT_SIDE_OFFSET_M
-const STANCE_WIDTH_M = 0.5
+
+/** A foot nearer than this to another hold of the problem adds little. */
+const PREFERRED_CLEARANCE_M = 0.45
 
 const COST_WEIGHTS = {
   unsupportedHold: 1,
-  handType: 1.2,
+  handType: 1.8,
   radiusM: 10,
   heightM: 0.3,
   crowdingM: 3
@@ -79,8 +80,8 @@ function findFoot(
     y: hand.positionM.y - IDEAL_FOOT_DROP_M * bodyScale
   }
   return findCheapestHold(
-    findHoldsInRadius(allowedHolds.foot, idealM, SEARCH_RADIUS_M).filter(foot =>
-      isSupporting(foot, hand)
+    findHoldsInRadius(allowedHolds.foot, idealM, MAX_FOOT_SIDE_OFFSET_M).filter(
+      foot => isSupporting(foot, hand)
     ),
     foot =>
       getDistance(foot.positionM, idealM) +
@@ -93,7 +94,7 @@ function findFoot(
         hold => !isSupporting(foot, hold)
       )
       const crowdingM = Math.max(
-        STANCE_WIDTH_M - getClearanceM(foot, holds.foot),
+        PREFERRED_CLEARANCE_M - getClearanceM(foot, usedHolds),
         0
       )
       return (

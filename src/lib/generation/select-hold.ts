@@ -22,19 +22,20 @@ export function findCheapestHold(
   getBaseCost: HoldCost,
   getExtraCost: HoldCost
 ): SurfaceHold | null {
-  let bestHold: SurfaceHold | null = null
-  let bestCost = Infinity
-  // Highest first: most targets are above, so a low cost is found early.
-  for (let index = holds.length - 1; index >= 0; index--) {
-    const baseCost = getBaseCost(holds[index])
-    if (baseCost >= bestCost) continue
-    const cost = baseCost + getExtraCost(holds[index])
+  if (holds.length === 0) return null
+  const baseCosts = holds.map(getBaseCost)
+  const firstIndex = baseCosts.indexOf(Math.min(...baseCosts))
+  let bestIndex = firstIndex
+  let bestCost = baseCosts[firstIndex] + getExtraCost(holds[firstIndex])
+  for (let index = 0; index < holds.length; index++) {
+    if (baseCosts[index] >= bestCost || index === firstIndex) continue
+    const cost = baseCosts[index] + getExtraCost(holds[index])
     if (cost < bestCost) {
-      bestHold = holds[index]
+      bestIndex = index
       bestCost = cost
     }
   }
-  return bestHold
+  return bestCost < Infinity ? holds[bestIndex] : null
 }
 
 /** Returns the hold that is most like `target`, given `getExtraCost`. */
@@ -56,6 +57,11 @@ export function selectHold(
     },
     getExtraCost
   )
+}
+
+/** Returns the distance from a target beyond which `noise` rarely lets a hold win. */
+export function getSearchRadiusM(noise: number): number {
+  return Math.sqrt((noise + DIFFICULTY_WEIGHT) / POSITION_WEIGHT)
 }
 
 /** Returns the distance from `hold` to the nearest of `otherHolds`, or Infinity. */
