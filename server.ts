@@ -21,5 +21,5 @@ runCommand(async () => {
 
   logger.info({ signal: await signalPromise }, 'Server stopping')
   await server.stop()
-  logger.info('Server stopped')
+  logger.info({ maxRssKb: process.resourceUsage().maxRSS }, 'Server stopped')
 })

@@ -7,8 +7,8 @@ import { type BackingServices, createServerVariables } from './api-server'
 
 export interface ServerProcess extends ApiServer {
   child: ChildProcess
-  /** Resolves at the next log line with `message`, and rejects if the process exits first. */
-  waitForLog(message: string): Promise<void>
+  /** Resolves to the next log line with `message`, and rejects if the process exits first. */
+  waitForLog(message: string): Promise<string>
 }
 
 /** Runs the command of `npm run server:start`, and resolves when it is listening. */
@@ -24,9 +24,9 @@ export async function startServerProcess(
   const closePromise = once(child, 'close')
   const lines = createInterface(child.stdout)
 
-  function waitForLog(message: string): Promise<void> {
+  function waitForLog(message: string): Promise<string> {
     return new Promise((resolve, reject) => {
-      lines.on('line', line => line.includes(message) && resolve())
+      lines.on('line', line => line.includes(message) && resolve(line))
       lines.on('close', () =>
         reject(new Error(`The server exited before logging "${message}"`))
       )

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto'
+import type { Readable } from 'node:stream'
 import type { Logger } from 'pino'
 
 import type { Database } from './database'
@@ -11,6 +12,7 @@ export interface RequestContext {
   now: Date
   clientAddress: string
   authorization?: string
+  bodyStream: Readable
   /** Provided by oRPC's ResponseHeadersPlugin. */
   resHeaders?: Headers
 }

@@ -46,3 +46,15 @@ export async function runTransaction<Result>(
     throw error
   }
 }
+
+/** Prepares a frequent query once per database, since Drizzle is slow to build one. */
+export function memoizeQuery<Query>(
+  prepareQuery: (database: Database) => Query
+): (database: Database) => Query {
+  const queriesByDatabase = new WeakMap<Database, Query>()
+  return database => {
+    const query = queriesByDatabase.get(database) ?? prepareQuery(database)
+    queriesByDatabase.set(database, query)
+    return query
+  }
+}

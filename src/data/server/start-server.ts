@@ -45,6 +45,7 @@ export async function startServer({
       logger: logger.child({ method }),
       now: getCurrentTime(),
       authorization: headers.authorization,
+      bodyStream: request,
       clientAddress: getClientAddress(
         socket.remoteAddress ?? '',
         String(headers['x-forwarded-for'] ?? ''),

@@ -4,7 +4,7 @@ import type { PortableWall } from '@/data/shared/portable-wall'
 import { ApiError } from './api-error'
 
 /** An upper bound for the boundaries and headers of two parts. */
-const MULTIPART_OVERHEAD_BYTES = 1024
+export const MULTIPART_OVERHEAD_BYTES = 1024
 
 /**
  * oRPC sends a FormData unchanged. From an object it would drop `image`,

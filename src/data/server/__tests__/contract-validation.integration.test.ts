@@ -176,6 +176,12 @@ describe.each(implementations)('the %s server', (_name, startServer) => {
       }
     )
 
+    it('rejects a purchase from an unknown store', async () => {
+      const body = '{"store":"other","token":"1"}'
+
+      expect(await getRawStatus('POST /purchases/verify', body)).toBe(400)
+    })
+
     it('responds with 404 to an unknown path', async () => {
       expect((await sendHttpRequest(server, 'GET /unknown')).status).toBe(404)
     })

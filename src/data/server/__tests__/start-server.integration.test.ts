@@ -1,16 +1,38 @@
 import { once } from 'node:events'
 import { request } from 'node:http'
 
+import { MAX_UPLOAD_BYTES } from '@/data/shared/limits'
 import {
   postCode,
+  postWall,
   requestCredentials,
   sendHttpRequest,
-  shareWall
+  shareWall,
+  signIn
 } from '@/test/api-fixtures'
 
 import { createServerFixture } from './server-fixture'
 
-const { startInstance } = createServerFixture()
+const { startInstance, stopAfterTest } = createServerFixture()
+
+/** Sends the headers, but never the body. */
+function startLargestUpload(server: { url: string }, token: string) {
+  const upload = request(`${server.url}/walls`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${token}`,
+      expect: '100-continue',
+      'content-type': 'multipart/form-data; boundary=x',
+      'content-length': MAX_UPLOAD_BYTES
+    }
+  })
+  stopAfterTest({
+    async stop() {
+      upload.on('error', () => {}).destroy()
+    }
+  })
+  return upload
+}
 
 it('logs each request as JSON with its procedure and status', async () => {
   const server = await startInstance()
@@ -40,19 +62,45 @@ it('logs no code, token, email or client address', async () => {
 
 it('rejects an unauthenticated upload before its body arrives', async () => {
   const server = await startInstance()
-  const upload = request(`${server.url}/walls`, {
-    method: 'POST',
-    headers: {
-      'content-type': 'multipart/form-data; boundary=x',
-      'content-length': 1_000_000
-    }
-  })
 
-  upload.flushHeaders()
-  const [response] = await once(upload, 'response')
-  upload.destroy()
+  const [response] = await once(startLargestUpload(server, ''), 'response')
 
   expect(response.statusCode).toBe(401)
+})
+
+it('completes an upload while another one is stalled', async () => {
+  const server = await startInstance()
+  const { token } = await signIn(server)
+  await once(startLargestUpload(server, token), 'continue')
+
+  expect((await postWall(server, token)).status).toBe(200)
+})
+
+it('refuses to buffer more than 12 of the largest uploads', async () => {
+  const server = await startInstance()
+  const { token } = await signIn(server)
+
+  const [response] = await Promise.race(
+    Array.from({ length: 13 }, () =>
+      once(startLargestUpload(server, token), 'response')
+    )
+  )
+
+  expect(response.statusCode).toBe(503)
+})
+
+it('releases the buffer capacity of interrupted uploads', async () => {
+  const server = await startInstance()
+  const { token } = await signIn(server)
+
+  for (let index = 0; index < 13; index++) {
+    const upload = startLargestUpload(server, token)
+    await once(upload, 'continue')
+    await sendHttpRequest(server, 'GET /health')
+    await once(upload.destroy(), 'error')
+  }
+
+  expect((await postWall(server, token)).status).toBe(200)
 })
 
 it('allows no cross-origin browser requests', async () => {

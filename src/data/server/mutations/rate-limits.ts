@@ -4,6 +4,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { eq, lte, sql } from 'drizzle-orm'
 
 import { createKeyedHash, type RequestContext } from '../context'
+import { memoizeQuery } from '../database'
 import { rateLimitCounters as counters } from '../schema'
 
 /** Address limits are higher, because the phones in a gym share one address. */
@@ -24,18 +25,14 @@ const RATE_LIMITS = {
 type RateLimitSubjects = [name: keyof typeof RATE_LIMITS, subject: string][]
 
 /** Counts in one statement, so concurrent requests and instances cannot miscount. */
-async function incrementCounter(
-  { database, now }: RequestContext,
-  keyHash: string,
-  windowMinutes: number
-): Promise<typeof counters.$inferSelect> {
-  const isExpired = lte(counters.expiresAt, now)
-  const [counter] = await database
+const getIncrementQuery = memoizeQuery(database => {
+  const isExpired = lte(counters.expiresAt, sql.placeholder('now'))
+  return database
     .insert(counters)
     .values({
-      keyHash,
+      keyHash: sql.placeholder('keyHash'),
       requestCount: 1,
-      expiresAt: addMinutes(now, windowMinutes)
+      expiresAt: sql.placeholder('expiresAt')
     })
     .onConflictDoUpdate({
       target: counters.keyHash,
@@ -45,8 +42,8 @@ async function incrementCounter(
       }
     })
     .returning()
-  return counter
-}
+    .prepare('increment_counter')
+})
 
 /** Counts the request against each limit in order, and throws at the first exceeded one. */
 export async function consumeRateLimits(
@@ -55,8 +52,11 @@ export async function consumeRateLimits(
 ): Promise<void> {
   for (const [name, subject] of subjects) {
     const { maxCount, windowMinutes } = RATE_LIMITS[name]
-    const keyHash = createKeyedHash(context, name, subject)
-    const counter = await incrementCounter(context, keyHash, windowMinutes)
+    const [counter] = await getIncrementQuery(context.database).execute({
+      keyHash: createKeyedHash(context, name, subject),
+      now: context.now,
+      expiresAt: addMinutes(context.now, windowMinutes)
+    })
     if (counter.requestCount <= maxCount) continue
 
     const retryAfterSeconds = differenceInSeconds(

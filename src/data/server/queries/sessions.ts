@@ -1,11 +1,20 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
-import type { Database } from '../database'
+import { type Database, memoizeQuery } from '../database'
 import { sessions } from '../schema'
+
+const getSessionQuery = memoizeQuery(database =>
+  database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('find_session')
+)
 
 export async function hasSession(
   database: Database,
   sessionId: string
 ): Promise<boolean> {
-  return (await database.$count(sessions, eq(sessions.id, sessionId))) > 0
+  const rows = await getSessionQuery(database).execute({ sessionId })
+  return rows.length > 0
 }

@@ -1,19 +1,24 @@
-import { desc, eq } from 'drizzle-orm'
+import { desc, eq, sql } from 'drizzle-orm'
 
 import type { PortableWall } from '@/data/shared/portable-wall'
 import type { ShareSummary } from '@/data/shared/share'
 
-import type { Database } from '../database'
+import { type Database, memoizeQuery } from '../database'
 import { shares } from '../schema'
+
+const getWallQuery = memoizeQuery(database =>
+  database
+    .select({ wall: shares.wall })
+    .from(shares)
+    .where(eq(shares.code, sql.placeholder('code')))
+    .prepare('find_wall')
+)
 
 export async function findSharedWall(
   database: Database,
   code: string
 ): Promise<PortableWall | null> {
-  const [row] = await database
-    .select({ wall: shares.wall })
-    .from(shares)
-    .where(eq(shares.code, code))
+  const [row] = await getWallQuery(database).execute({ code })
   return row?.wall ?? null
 }
 
