@@ -1,5 +1,5 @@
 import { cn } from 'heroui-native'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
 
 import { Icon } from './icon'
@@ -13,6 +13,8 @@ interface ChoiceChipProps {
   role: 'button' | 'checkbox' | 'radio'
   trailingIcon?: IconName
   accessibilityLabel?: string
+  /** Shown after the label. */
+  children?: ReactNode
 }
 
 /** A compact chip inside a full-size touch target. */
@@ -22,7 +24,8 @@ export function ChoiceChip({
   isSelected,
   role,
   trailingIcon,
-  accessibilityLabel
+  accessibilityLabel,
+  children
 }: ChoiceChipProps): ReactElement {
   return (
     <Pressable
@@ -48,6 +51,7 @@ export function ChoiceChip({
         >
           {label}
         </Text>
+        {children}
         {trailingIcon && (
           <Icon
             name={trailingIcon}

@@ -66,6 +66,7 @@ export const ICON_SYMBOLS = {
   spreadsheet: ['tablecells', 'table'],
   statistics: ['chart.bar', 'bar_chart'],
   tag: ['tag', 'sell'],
+  undo: ['arrow.uturn.backward', 'undo'],
   wall: ['circle.grid.3x3', 'apps'],
   warning: ['exclamationmark.triangle', 'warning']
 } as const satisfies Record<string, readonly [SFSymbol, AndroidSymbol]>

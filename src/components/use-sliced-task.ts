@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
 
 import {
@@ -14,7 +14,7 @@ const PROGRESS_DELAY_MS = 150
 interface TaskRunner {
   /** Null unless a task has run for PROGRESS_DELAY_MS. */
   progress: number | null
-  /** Resolves to null, without starting `task`, while another task runs. */
+  /** Resolves to null, without starting `task`, while another task runs or the screen is covered. */
   runTask<Result>(task: SlicedTask<Result>): Promise<TaskOutcome<Result> | null>
   cancelTask(): void
 }
@@ -22,16 +22,23 @@ interface TaskRunner {
 /** Runs one task at a time in the background, and cancels it when the user leaves the screen. */
 export function useSlicedTask(): TaskRunner {
   const { scheduler } = useServices()
-  const isFocused = useIsFocused()
+  const navigation = useNavigation()
   const controllerRef = useRef<AbortController | null>(null)
   const [progress, setProgress] = useState<number | null>(null)
 
-  useEffect(() => () => controllerRef.current?.abort(), [isFocused])
+  useEffect(() => {
+    const abortTask = (): void => controllerRef.current?.abort()
+    const removeListener = navigation.addListener('blur', abortTask)
+    return () => {
+      removeListener()
+      abortTask()
+    }
+  }, [navigation])
 
   async function runTask<Result>(
     task: SlicedTask<Result>
   ): Promise<TaskOutcome<Result> | null> {
-    if (controllerRef.current) return null
+    if (controllerRef.current || !navigation.isFocused()) return null
     const controller = new AbortController()
     controllerRef.current = controller
     const timeoutId = setTimeout(() => setProgress(0), PROGRESS_DELAY_MS)

@@ -1,5 +1,5 @@
 import { Button } from 'heroui-native'
-import { useLayoutEffect } from 'react'
+import { type ReactNode, useLayoutEffect } from 'react'
 import { View } from 'react-native'
 
 import type { HelpTopic } from '@/data/shared/help-topic'
@@ -16,19 +16,23 @@ interface ScreenHeaderProps {
   helpTopic?: HelpTopic
   /** Secondary actions, with destructive ones last. */
   menuActions?: MenuAction[]
+  /** Icon buttons, shown before the "?" button. */
+  children?: ReactNode
 }
 
 /** Sets the title and buttons of the navigator's header. */
 export function ScreenHeader({
   title,
   helpTopic,
-  menuActions
+  menuActions,
+  children
 }: ScreenHeaderProps): null {
   const navigation = useStackNavigation()
 
   useLayoutEffect(() => {
     const buttons = (
       <View className="flex-row items-center">
+        {children}
         {helpTopic && (
           <IconButton
             icon="help"
@@ -57,7 +61,7 @@ export function ScreenHeader({
       title,
       headerRight: hasButtons ? () => buttons : undefined
     })
-  }, [navigation, title, helpTopic, menuActions])
+  }, [navigation, title, helpTopic, menuActions, children])
 
   return null
 }

@@ -2,7 +2,7 @@ import {
   type NavigationAction,
   usePreventRemove
 } from '@react-navigation/native'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 
 import { t } from '@/lib/i18n'
 
@@ -12,11 +12,14 @@ import { ConfirmDialog } from '../confirm-dialog'
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean
+  /** Called when the user leaves, with or without being asked. */
+  onLeave?: () => void
 }
 
 /** Asks before the header button, a swipe or Android's back button removes the screen. */
 export function UnsavedChangesGuard({
-  hasUnsavedChanges
+  hasUnsavedChanges,
+  onLeave
 }: UnsavedChangesGuardProps): ReactElement {
   const navigation = useStackNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -27,10 +30,16 @@ export function UnsavedChangesGuard({
     setBlockedAction(data.action)
   )
 
+  useEffect(() => {
+    if (hasUnsavedChanges || !onLeave) return
+    return navigation.addListener('beforeRemove', onLeave)
+  }, [navigation, hasUnsavedChanges, onLeave])
+
   function discardChanges(): void {
     setBlockedAction(null)
-    if (blockedAction && navigation.isFocused())
-      navigation.dispatch(blockedAction)
+    if (!blockedAction || !navigation.isFocused()) return
+    onLeave?.()
+    navigation.dispatch(blockedAction)
   }
 
   return (

@@ -38,7 +38,7 @@ const RING_PATH = createRingPath(1)
 const TAPE_MARKS_PATH = 'M -0.5 0.87 L -0.85 1.47 M 0.5 0.87 L 0.85 1.47'
 const CROSS_PATH = 'M -0.7 -0.7 L 0.7 0.7 M -0.7 0.7 L 0.7 -0.7'
 
-export type MarkerKind = HoldRole | 'selected' | 'crossedOut'
+export type MarkerKind = HoldRole | 'selected' | 'highlighted' | 'crossedOut'
 
 /** Each role differs in shape as well as colour, for colour-blind climbers. */
 export const MARKER_STYLES: Record<MarkerKind, MarkerStyle> = {
@@ -55,6 +55,11 @@ export const MARKER_STYLES: Record<MarkerKind, MarkerStyle> = {
     strokeWidth: 2.4
   },
   selected: { color: WALL_COLORS.neutral, path: RING_PATH, strokeWidth: 3 },
+  highlighted: {
+    color: WALL_COLORS.neutral,
+    path: createRingPath(1.65),
+    strokeWidth: 1.6
+  },
   crossedOut: {
     color: WALL_COLORS.neutral,
     path: `${RING_PATH} ${CROSS_PATH}`,

@@ -1,4 +1,4 @@
-import type { GenRule } from '@/data/shared/gen-rule'
+import type { FootRule, GenRule } from '@/data/shared/gen-rule'
 
 type RuleKind = GenRule['kind']
 type RuleOfKind<Kind extends RuleKind> = Extract<GenRule, { kind: Kind }>
@@ -26,4 +26,14 @@ export function removeRules(rules: GenRule[], kind: RuleKind): GenRule[] {
 /** Replaces the rules of the same kind with `rule`. */
 export function setRule(rules: GenRule[], rule: GenRule): GenRule[] {
   return [...removeRules(rules, rule.kind), rule]
+}
+
+/** A problem without a foot rule has marked feet. */
+export function getFootRule(rules: GenRule[]): FootRule {
+  return findRule(rules, 'footRule')?.payload.footRule ?? 'marked'
+}
+
+/** Returns the hold that `rule` forces or excludes, or null for other kinds. */
+export function getRuleHoldId({ payload }: GenRule): string | null {
+  return 'holdId' in payload ? payload.holdId : null
 }

@@ -16,7 +16,7 @@ const savedValuesSchema = problemValuesSchema.extend({ name: nameSchema })
 
 interface SaveProblemInput {
   wallId: string
-  /** Null creates a problem. */
+  /** Null or an unused id creates a problem. */
   problemId: string | null
   values: ProblemValues
 }

@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react'
+
+import { useDatabaseQuery } from '@/data/client/data-store-context'
+import { computeWallGradeOffset } from '@/data/client/queries/generation'
+import {
+  armSpanSetting,
+  gradeScaleSetting
+} from '@/data/client/settings/app-settings'
+import type { GenerationInputs } from '@/data/client/settings/generation-settings'
+import { useSetting } from '@/data/client/settings/settings-context'
+import type { WallData } from '@/data/client/use-wall'
+import type { GradeScale } from '@/data/shared/preferences'
+import { formatGrade } from '@/lib/format/grade'
+import { estimateGradeRange } from '@/lib/generation/grade-range'
+import { t } from '@/lib/i18n'
+import { runInSlices } from '@/lib/scheduling/sliced-task'
+import { useServices } from '@/services/services-context'
+
+function describeRange(
+  range: { min: number; max: number } | null,
+  scale: GradeScale
+): string {
+  if (!range) return t('generate.noGradeRange')
+  return t('generate.gradeRange', {
+    min: formatGrade(range.min, scale),
+    max: formatGrade(range.max, scale)
+  })
+}
+
+/** Says roughly which grades the wall can produce. Empty until the first estimate ends. */
+export function useGradeRangeText(
+  { wall, layout }: WallData,
+  { length, rules }: GenerationInputs
+): string {
+  const { scheduler } = useServices()
+  const [gradeScale] = useSetting(gradeScaleSetting)
+  const [armSpanM] = useSetting(armSpanSetting)
+  const wallGradeOffset = useDatabaseQuery(computeWallGradeOffset, wall.id)
+  const [text, setText] = useState('')
+
+  useEffect(() => {
+    const controller = new AbortController()
+    const task = estimateGradeRange(layout, {
+      length,
+      rules,
+      armSpanM,
+      wallGradeOffset
+    })
+    void runInSlices(task, { scheduler, signal: controller.signal }).then(
+      outcome => {
+        if (outcome.status === 'cancelled') return
+        setText(describeRange(outcome.result, gradeScale))
+      }
+    )
+    return () => controller.abort()
+  }, [layout, length, rules, armSpanM, wallGradeOffset, gradeScale, scheduler])
+
+  return text
+}
