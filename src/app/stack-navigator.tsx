@@ -54,7 +54,12 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ReplaceImage" component={ReplaceImageScreen} />
       <Stack.Screen name="Generate" component={GenerateScreen} />
       <Stack.Screen name="GenerationRules" component={GenerationRulesScreen} />
-      <Stack.Screen name="ProblemEditor" component={ProblemEditorScreen} />
+      <Stack.Screen
+        name="ProblemEditor"
+        component={ProblemEditorScreen}
+        // Four header buttons leave no room for a centred title.
+        options={{ headerTitleAlign: 'left' }}
+      />
       <Stack.Screen name="ProblemList" component={ProblemListScreen} />
       <Stack.Screen name="ProblemDetail" component={ProblemDetailScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
