@@ -2,7 +2,7 @@ import { createShareCode } from '@/data/server/random-codes'
 import type { WallUpload } from '@/data/server/wall-upload'
 import { MAX_SHARE_COUNT, type ShareSummary } from '@/data/shared/share'
 
-export interface MemoryShare extends WallUpload {
+interface MemoryShare extends WallUpload {
   shareCode: string
   userId: string
   createdAt: number
