@@ -1,0 +1,32 @@
+import type { HoldRole, ProblemHold } from '@/data/shared/problem'
+import type { ProblemSummary } from '@/data/shared/problem-list'
+import { getLocalDate } from '@/lib/dates/local-date'
+import { createSortKey, foldText } from '@/lib/text/collation'
+
+/** Groups the names that start with a digit, symbol or emoji. It sorts before every letter. */
+const NON_LETTER_INITIAL = '#'
+
+/** A summary with the keys that search, sort and sections would otherwise compute repeatedly. */
+export interface ListedProblem extends ProblemSummary {
+  foldedName: string
+  initial: string
+  nameSortKey: string
+  createdDate: string
+}
+
+export function createListedProblem(summary: ProblemSummary): ListedProblem {
+  const foldedName = foldText(summary.name)
+  const initial = /^\p{L}/u.exec(foldedName)?.[0] ?? NON_LETTER_INITIAL
+  return {
+    ...summary,
+    foldedName,
+    initial,
+    nameSortKey: initial + createSortKey(foldedName),
+    createdDate: getLocalDate(summary.createdAt)
+  }
+}
+
+export function parseProblemHolds(summary: ProblemSummary): ProblemHold[] {
+  const roles: Record<string, HoldRole> = JSON.parse(summary.holdRolesJson)
+  return Object.entries(roles).map(([holdId, role]) => ({ holdId, role }))
+}

@@ -1,0 +1,91 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, useLayoutEffect, useRef } from 'react'
+import { Keyboard, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useStackNavigation } from '@/components/navigation/routes'
+import { SectionHeader } from '@/components/section-header'
+import { useFormatters } from '@/components/use-formatters'
+import { useToday } from '@/components/use-today'
+import type { WallData } from '@/data/client/use-wall'
+import type { SortMode } from '@/data/shared/problem-list'
+import { formatDay } from '@/lib/format/day'
+import { t } from '@/lib/i18n'
+import { createListItems, type ListItem } from '@/lib/problem-list/list-items'
+import type { ListedProblem } from '@/lib/problem-list/listed-problem'
+
+import { ProblemRow } from './problem-row'
+
+interface ProblemSectionsProps {
+  wallData: WallData
+  sortedProblems: ListedProblem[]
+  sortMode: SortMode
+  /** The list scrolls to the top when this changes, and otherwise keeps its position. */
+  scrollResetKey: string
+}
+
+export function ProblemSections({
+  wallData,
+  sortedProblems,
+  sortMode,
+  scrollResetKey
+}: ProblemSectionsProps): ReactElement {
+  const navigation = useStackNavigation()
+  const { formatGrade } = useFormatters()
+  const { bottom } = useSafeAreaInsets()
+  const today = useToday()
+  const listRef = useRef<FlashListRef<ListItem>>(null)
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [scrollResetKey])
+
+  function openProblem(problemId: string): void {
+    Keyboard.dismiss()
+    const siblingIds = sortedProblems.map(problem => problem.id)
+    navigation.navigate('ProblemDetail', { problemId, siblingIds })
+  }
+
+  function getSectionTitle(problem: ListedProblem): string {
+    switch (sortMode) {
+      case 'newest':
+        return formatDay(problem.createdDate, today)
+      case 'grade':
+        return formatGrade(problem.grade)
+      case 'name':
+        return problem.initial.toUpperCase()
+      case 'mostSent':
+        return t(
+          problem.sendCount > 0
+            ? 'ascents.statuses.sent'
+            : 'problemList.notSent'
+        )
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={createListItems(sortedProblems, sortMode)}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      // Anchoring would follow the top row to wherever a new send moves it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingTop: 8, paddingBottom: bottom }}
+      renderItem={({ item }) => (
+        <View className="w-full max-w-2xl self-center px-4">
+          {item.type === 'header' ? (
+            <SectionHeader
+              title={getSectionTitle(item.firstProblem)}
+              detail={String(item.problemCount)}
+            />
+          ) : (
+            <ProblemRow item={item} wallData={wallData} onOpen={openProblem} />
+          )}
+        </View>
+      )}
+    />
+  )
+}
