@@ -2,7 +2,7 @@ export const tags = {
   title: 'Tags',
   empty: 'No tags yet. Add one to group problems by style or purpose.',
   newTag: 'New tag',
-  placeholder: 'Crimpy, warm-up, dyno',
+  placeholder: 'For example, Crimpy',
   add: 'Add tag',
   name: 'Tag name',
   saveName: 'Save tag name',

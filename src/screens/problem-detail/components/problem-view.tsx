@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react'
+import { ScrollView } from 'react-native'
+
+import { LogAscentSheet } from '@/components/ascents/log-ascent-sheet'
+import { DeletedItemView } from '@/components/deleted-item-view'
+import { useStackNavigation } from '@/components/navigation/routes'
+import { RulesLegend } from '@/components/rules-legend'
+import { useWall } from '@/data/client/use-wall'
+import type { Ascent } from '@/data/shared/ascent'
+import type { Problem } from '@/data/shared/problem'
+import { findRule } from '@/lib/problem/rules'
+
+import { AscentHistory } from './ascent-history'
+import { ProblemActions } from './problem-actions'
+import { ProblemHeader } from './problem-header'
+import { ProblemOverview } from './problem-overview'
+import { ProblemWall } from './problem-wall'
+
+interface ProblemViewProps {
+  problem: Problem
+  siblingIds: string[]
+  onShowProblem: (problemId: string) => void
+}
+
+export function ProblemView({
+  problem,
+  siblingIds,
+  onShowProblem
+}: ProblemViewProps): ReactElement {
+  const { id: problemId, wallId } = problem
+  const navigation = useStackNavigation()
+  const wallData = useWall(wallId)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  // It outlives isSheetOpen, so the sheet keeps its content while it closes.
+  const [editedAscent, setEditedAscent] = useState<Ascent>()
+  if (!wallData) return <DeletedItemView />
+
+  const footRule = findRule(problem.rules, 'footRule')?.payload.footRule
+
+  function openEditor(): void {
+    navigation.navigate('ProblemEditor', { wallId, problemId })
+  }
+
+  function openSheet(ascent?: Ascent): void {
+    setEditedAscent(ascent)
+    setIsSheetOpen(true)
+  }
+
+  return (
+    <>
+      <ProblemHeader
+        problem={problem}
+        onEdit={openEditor}
+        onDuplicated={onShowProblem}
+      />
+      <ProblemWall problem={problem} wallData={wallData} />
+      <ScrollView
+        key={problemId}
+        className="min-h-46 flex-1"
+        contentContainerClassName="w-full max-w-2xl gap-4 self-center px-4 pt-1 pb-3"
+      >
+        <ProblemOverview
+          problem={problem}
+          layout={wallData.layout}
+          footRule={footRule}
+          onEdit={openEditor}
+        />
+        <AscentHistory problemId={problemId} onEdit={openSheet} />
+        <RulesLegend footRule={footRule} />
+      </ScrollView>
+      <ProblemActions
+        problemId={problemId}
+        siblingIds={siblingIds}
+        onShowProblem={onShowProblem}
+        onLogAscent={() => openSheet()}
+      />
+      <LogAscentSheet
+        problemId={problemId}
+        ascent={editedAscent}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+
+import { ProblemLayer } from '@/components/wall-canvas/problem-layer'
+import { WallCanvas } from '@/components/wall-canvas/wall-canvas'
+import type { WallData } from '@/data/client/use-wall'
+import type { Problem } from '@/data/shared/problem'
+import { t } from '@/lib/i18n'
+
+/** Leaves room to zoom into a very wide photo. A fraction of the window's width. */
+const MIN_HEIGHT_RATIO = 0.75
+
+interface ProblemWallProps {
+  problem: Problem
+  wallData: WallData
+}
+
+/** Takes two thirds of the free height, or less when the photo needs less. */
+export function ProblemWall({
+  problem,
+  wallData: { wall, holds, deletedHolds, layout }
+}: ProblemWallProps): ReactElement {
+  const { width } = useWindowDimensions()
+  const maxHeight =
+    width * Math.max(wall.imageH / wall.imageW, MIN_HEIGHT_RATIO)
+  return (
+    <View className="flex-2" style={{ maxHeight }}>
+      <WallCanvas
+        photo={wall}
+        holds={[...holds, ...deletedHolds]}
+        accessibilityLabel={t('problemDetail.wallLabel', {
+          name: problem.name
+        })}
+      >
+        <ProblemLayer
+          problemHolds={problem.holds}
+          holdsById={layout.holdsById}
+          deletedHolds={deletedHolds}
+        />
+      </WallCanvas>
+    </View>
+  )
+}
