@@ -13,6 +13,7 @@ import { scoreSegments } from './score-segments'
 import { type DetectionOptions, selectCircles } from './select-circles'
 import { splitAtNecks } from './split-necks'
 import { suppressOverlaps } from './suppress-overlaps'
+import { thresholdScores } from './threshold-scores'
 import { floodBasins } from './watershed'
 
 const STEP_COUNT = 9
@@ -45,7 +46,8 @@ export function* detectHolds(
   const graph = yield* runStep(4, buildRegionGraph(basins, colors, gradient))
   const segments = yield* runStep(5, mergeRegions(graph))
   const basinImage = { ...basins, basinRegions: graph.basinRegions }
-  const candidates = yield* runStep(6, scoreSegments(segments, basinImage))
+  const scored = yield* runStep(6, scoreSegments(segments, basinImage))
+  const candidates = thresholdScores(scored)
   const regions = yield* runStep(7, suppressOverlaps(candidates))
   const ellipses = regions.flatMap(splitAtNecks).map(fitEllipse)
   return yield* runStep(8, selectCircles(ellipses, image, options))

@@ -18,7 +18,8 @@ const HALF_SCORE_AREA_PX = 60
 const TEXTURE_OFFSET = 20
 const TEXTURE_EXPONENT = 0.75
 const OUTLINE_EXPONENT = 0.25
-const MIN_SCORE = 1.2
+
+const SEGMENTS_PER_STEP = 10
 
 export interface Candidate {
   region: Region
@@ -69,22 +70,22 @@ function scoreShape(shape: Shape): number {
   return (outline / texture) * size * shape.fillRatio
 }
 
-/** Returns the segments that look like a hold. Several may cover the same hold. */
+/** Scores the segments that have a hold's shape. Several may cover the same hold. */
 export function* scoreSegments(
   segments: Segment[],
   image: BasinImage
 ): SlicedTask<Candidate[]> {
   const candidates: Candidate[] = []
-  for (const [index, segment] of segments.entries()) {
-    yield index / segments.length
-    const shape = measureShape(segment)
+  for (let index = 0; index < segments.length; index++) {
+    if (index % SEGMENTS_PER_STEP === 0) yield index / segments.length
+    const shape = measureShape(segments[index])
     if (!isHoldShape(shape)) continue
 
-    const { region } = segment
+    const { region } = segments[index]
     const { ellipse } = shape
     const contrast = measureSurroundContrast(image, ellipse, region.meanColor)
     const score = contrast * scoreShape(shape)
-    if (score >= MIN_SCORE) candidates.push({ region, ellipse, score })
+    candidates.push({ region, ellipse, score })
   }
   return candidates
 }

@@ -29,14 +29,11 @@ function isSuppressedBy(
 
 /** Non-maximum suppression: returns one region for each hold, best first. */
 export function* suppressOverlaps(
-  candidates: Candidate[]
+  sortedCandidates: Candidate[]
 ): SlicedTask<Region[]> {
-  const sortedCandidates = [...candidates].sort(
-    (first, second) => second.score - first.score
-  )
   const accepted: Candidate[] = []
   for (const [index, candidate] of sortedCandidates.entries()) {
-    yield index / candidates.length
+    yield index / sortedCandidates.length
     const isSuppressed = accepted.some(other =>
       isSuppressedBy(candidate, other.ellipse)
     )
