@@ -18,10 +18,11 @@ export function findHoldAtPoint<Target extends Circle>(
 
   for (const hold of holds) {
     const deltaX = (hold.x - imagePoint.x) * imageSize.width
-    const deltaY = (hold.y - imagePoint.y) * imageSize.height
-    const edgeDistance =
-      Math.hypot(deltaX, deltaY) - hold.radius * imageSize.width
+    const radius = hold.radius * imageSize.width
+    if (Math.abs(deltaX) > radius + TAP_TOLERANCE_PT) continue
 
+    const deltaY = (hold.y - imagePoint.y) * imageSize.height
+    const edgeDistance = Math.hypot(deltaX, deltaY) - radius
     if (edgeDistance <= 0) {
       if (!smallestContaining || hold.radius < smallestContaining.radius) {
         smallestContaining = hold

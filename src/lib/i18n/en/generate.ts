@@ -25,6 +25,7 @@ export const generate = {
     FORCED_HOLD_IS_FOOT_TYPE: 'A chosen start or end is a foot-only hold.',
     FORCED_HOLD_OUTSIDE_DIFFICULTY:
       'A chosen hold is rated {{difficulty}}, but hand holds are limited to {{range}}.',
+    FORCED_FOOT_UNUSABLE: 'A chosen foot hold has no hand hold above it.',
     FORCED_HOLD_OFF_PATH: 'A chosen hold is too far from your path.',
     FORCED_END_NOT_ABOVE_START: "The chosen end isn't above the chosen start.",
     TOO_MANY_FORCED_HOLDS:

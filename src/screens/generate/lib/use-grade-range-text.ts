@@ -12,14 +12,12 @@ import type { WallData } from '@/data/client/use-wall'
 import type { GradeScale } from '@/data/shared/preferences'
 import { formatGrade } from '@/lib/format/grade'
 import { estimateGradeRange } from '@/lib/generation/grade-range'
+import type { Range } from '@/lib/generation/range'
 import { t } from '@/lib/i18n'
 import { runInSlices } from '@/lib/scheduling/sliced-task'
 import { useServices } from '@/services/services-context'
 
-function describeRange(
-  range: { min: number; max: number } | null,
-  scale: GradeScale
-): string {
+function describeRange(range: Range | null, scale: GradeScale): string {
   if (!range) return t('generate.noGradeRange')
   return t('generate.gradeRange', {
     min: formatGrade(range.min, scale),
