@@ -13,13 +13,13 @@ import {
   getGradeError,
   type GradedProblem,
   gradeProblem
-} from './graded-problem'
+} from './search/graded-problem'
+import { createSearchSpace, type SearchSpace } from './search-space'
 import {
   findReplacement,
   PREFERRED_SHIFT_M,
   type Replacement
-} from './replace-hold'
-import { createSearchSpace, type SearchSpace } from './search-space'
+} from './selection/replace-hold'
 
 const GRADE_STEPS = { easier: -1, harder: 1 }
 /** No further hold is replaced once the estimate is this near the target. */

@@ -5,7 +5,7 @@ import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 import { findProvenCause } from './failure-cause'
 import type { GenerationRequest } from './generation-request'
 import { scaleProgress } from './scale-progress'
-import { searchProblem } from './search-problem'
+import { searchProblem } from './search/search-problem'
 import { createSearchSpace } from './search-space'
 
 const BUDGET_FRACTION = 1 / 8

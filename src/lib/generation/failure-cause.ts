@@ -8,9 +8,9 @@ import {
   MOVE_COUNT_RANGES
 } from './generation-request'
 import { getRange, type Range } from './range'
-import { hasRoute } from './reach-graph'
 import { findRuleConflict, type RuleConflict } from './rule-conflict'
-import { getGradeBounds, getMinTravelM } from './search-bounds'
+import { hasRoute } from './search/reach-graph'
+import { getGradeBounds, getMinTravelM } from './search/search-bounds'
 import { getHeightRangeM, type SearchSpace } from './search-space'
 
 export type FailureCause =

@@ -15,7 +15,7 @@ import type {
 } from './generation-request'
 import { findNearestSettings } from './nearest-settings'
 import { scaleProgress } from './scale-progress'
-import { searchProblem } from './search-problem'
+import { searchProblem } from './search/search-problem'
 import { createSearchSpace, type SearchSpace } from './search-space'
 
 /** The progress at which the search ends and the explanation of a failure begins. */

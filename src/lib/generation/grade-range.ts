@@ -8,7 +8,7 @@ import { findCauseForLength } from './failure-cause'
 import { type GenerationOptions, GRADE_TOLERANCE } from './generation-request'
 import { getRange, type Range } from './range'
 import { scaleProgress } from './scale-progress'
-import { searchProblem } from './search-problem'
+import { searchProblem } from './search/search-problem'
 import { createSearchSpace } from './search-space'
 
 const BUDGET_FRACTION = 1 / 8

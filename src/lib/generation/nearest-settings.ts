@@ -10,8 +10,8 @@ import {
 } from './failure-cause'
 import type { GenerationSettings } from './generation-request'
 import { scaleProgress } from './scale-progress'
-import { getGradeBounds } from './search-bounds'
-import { searchProblem } from './search-problem'
+import { getGradeBounds } from './search/search-bounds'
+import { searchProblem } from './search/search-problem'
 import type { SearchSpace } from './search-space'
 
 /** Changing the length by one step counts as this many grades. */

@@ -6,10 +6,10 @@ import {
 } from '@/data/shared/problem'
 import { listSequenceHolds } from '@/lib/grading/holds-by-role'
 
-import { isSupporting } from './foot-support'
 import { MOVE_COUNT_RANGES } from './generation-request'
-import { isEndAboveStart } from './graded-problem'
-import type { RuleSet } from './rule-set'
+import { isSupporting } from './scoring/foot-support'
+import { isEndAboveStart } from './search/graded-problem'
+import type { RuleSet } from './search/rule-set'
 import { isHandHold, type SearchSpace } from './search-space'
 
 const HAND_COUNT = 2

@@ -10,8 +10,8 @@ import {
   createReachGraph,
   findHoldsInRadius,
   type ReachGraph
-} from './reach-graph'
-import { createRuleSet, type RuleSet } from './rule-set'
+} from './search/reach-graph'
+import { createRuleSet, type RuleSet } from './search/rule-set'
 
 const START_ZONE_FRACTION = 0.3
 const END_ZONE_FRACTION = 0.15

@@ -8,17 +8,17 @@ import {
 } from '@/lib/grading/holds-by-role'
 import { pickItem, type Random } from '@/lib/random/seeded-random'
 
-import { countUnusableFeet } from './foot-support'
+import { createGradePredictor } from './predict-grade'
+import { findCheapestHold, getClearanceM } from './select-hold'
+import { countUnusableFeet } from '../scoring/foot-support'
+import { countMovesAfterEnd, MIN_SPACING_M } from '../scoring/quality-checks'
 import {
   type GradedProblem,
   gradeProblem,
   isEndAboveStart
-} from './graded-problem'
-import { createGradePredictor } from './predict-grade'
-import { countMovesAfterEnd, MIN_SPACING_M } from './quality-checks'
-import { findHoldsInRadius } from './reach-graph'
-import type { SearchSpace } from './search-space'
-import { findCheapestHold, getClearanceM } from './select-hold'
+} from '../search/graded-problem'
+import { findHoldsInRadius } from '../search/reach-graph'
+import type { SearchSpace } from '../search-space'
 
 /** A replacement within this distance keeps the line. */
 export const PREFERRED_SHIFT_M = 0.45

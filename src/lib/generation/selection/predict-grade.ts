@@ -8,7 +8,7 @@ import {
 } from '@/lib/grading/grade-formula'
 import { listSequenceHolds } from '@/lib/grading/holds-by-role'
 
-import type { GradedProblem } from './graded-problem'
+import type { GradedProblem } from '../search/graded-problem'
 
 /** Predicts the grade in constant time, assuming that the move order stays the same. */
 export function createGradePredictor(

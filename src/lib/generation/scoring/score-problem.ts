@@ -6,12 +6,7 @@ import {
 import type { MoveOrder } from '@/lib/grading/move-order'
 
 import { listUnsupportedHolds } from './foot-support'
-import {
-  getGradeError,
-  type GradedProblem,
-  roundsToGrade
-} from './graded-problem'
-import { getNearestDistance } from './polyline'
+import { getNearestDistance } from '../polyline'
 import {
   countCrowdedHolds,
   countHandCrossings,
@@ -19,7 +14,12 @@ import {
   getDetoursM,
   hasShortcut
 } from './quality-checks'
-import { getMaxFootCount, type RuleSet } from './rule-set'
+import {
+  getGradeError,
+  type GradedProblem,
+  roundsToGrade
+} from '../search/graded-problem'
+import { getMaxFootCount, type RuleSet } from '../search/rule-set'
 
 /** Each defect costs more than all style penalties of an ordinary problem. */
 export const DEFECT_PENALTY = 10

@@ -2,8 +2,9 @@ import type { Point } from '@/data/shared/wall'
 import { getDistance } from '@/lib/geometry/distance'
 import type { SurfaceHold } from '@/lib/geometry/wall-layout'
 
+// One difficulty step costs as much as 0.28 m of distance from the target.
 const POSITION_WEIGHT = 10
-const DIFFICULTY_WEIGHT = 1
+const DIFFICULTY_WEIGHT = 0.8
 
 /** Infinity rules a hold out. */
 type HoldCost = (hold: SurfaceHold) => number
@@ -61,7 +62,7 @@ export function selectHold(
 
 /** Returns the distance from a target beyond which `noise` rarely lets a hold win. */
 export function getSearchRadiusM(noise: number): number {
-  return Math.sqrt((noise + DIFFICULTY_WEIGHT) / POSITION_WEIGHT)
+  return Math.sqrt(noise / POSITION_WEIGHT)
 }
 
 /** Returns the distance from `hold` to the nearest of `otherHolds`, or Infinity. */

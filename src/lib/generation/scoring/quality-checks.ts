@@ -5,9 +5,9 @@ import {
 } from '@/lib/grading/holds-by-role'
 import { getMoveCount } from '@/lib/grading/move-order'
 
-import type { GradedProblem } from './graded-problem'
-import { DISTANCE_TOLERANCE_M } from './reach-graph'
-import { getClearanceM } from './select-hold'
+import type { GradedProblem } from '../search/graded-problem'
+import { DISTANCE_TOLERANCE_M } from '../search/reach-graph'
+import { getClearanceM } from '../selection/select-hold'
 
 export const MIN_SPACING_M = 0.2
 const MAX_CROSSING_M = 0.4

@@ -9,8 +9,8 @@ import type { WallLayout } from '@/lib/geometry/wall-layout'
 import { createSurfaceProjection } from '@/lib/geometry/wall-surface'
 import { groupHoldsByRole, type HoldsByRole } from '@/lib/grading/holds-by-role'
 
-import { resamplePolyline } from './polyline'
-import type { Range } from './range'
+import { resamplePolyline } from '../polyline'
+import type { Range } from '../range'
 
 const PATH_SEGMENT_COUNT = 40
 

@@ -7,32 +7,32 @@ import {
 } from '@/lib/random/seeded-random'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
-import { buildSequence } from './build-sequence'
-import type { GenerationSettings } from './generation-request'
+import type { GenerationSettings } from '../generation-request'
 import {
   getGradeError,
   type GradedProblem,
   gradeProblem,
   roundsToGrade
 } from './graded-problem'
-import { planProblem } from './plan-problem'
+import { planProblem } from '../planning/plan-problem'
+import type { SearchSpace } from '../search-space'
+import { buildSequence } from '../selection/build-sequence'
 import {
   findReplacement,
   PREFERRED_SHIFT_M,
   replaceRandomHold
-} from './replace-hold'
-import type { SearchSpace } from './search-space'
+} from '../selection/replace-hold'
 
 const ACCEPTED_GRADE_ERROR = 0.45
 const GRADE_BIAS_GAIN = 0.4
 const MAX_GRADE_BIAS = 1
-const MIN_NOISE = 1.5
+const MIN_NOISE = 2.5
 /** Late plans are followed loosely, which a wall of few holds needs. */
 const NOISE_PER_PLAN = 0.02
 const MIN_PLAN_COUNT = 8
 const MUTATION_PROBABILITY = 0.9
 /** Mutation continues from a slightly worse problem, to leave a local optimum. */
-const MAX_MUTATION_LOSS = 0.05
+const MAX_MUTATION_LOSS = 0.07
 
 /** What the tries of one search share and learn. */
 export interface SearchState {

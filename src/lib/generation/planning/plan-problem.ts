@@ -19,10 +19,10 @@ import {
   pickLineNearForcedHolds,
   type Step
 } from './forced-steps'
-import { MOVE_COUNT_RANGES } from './generation-request'
+import { MOVE_COUNT_RANGES } from '../generation-request'
 import { planLine } from './plan-line'
-import { getPolylineLength, resamplePolyline } from './polyline'
-import { getHeightRangeM, type SearchSpace } from './search-space'
+import { getPolylineLength, resamplePolyline } from '../polyline'
+import { getHeightRangeM, type SearchSpace } from '../search-space'
 
 // The median move of human-set problems: 0.55 m at V1, 0.72 m at V8.
 const V0_MOVE_DISTANCE_M = 0.525
@@ -37,13 +37,14 @@ const GRADES_PER_MOVE_M =
 const ADVANCE_RATIO = 0.78
 const MAX_SIDE_OFFSET_M = 0.22
 /** A target beyond the wall's easiest or hardest holds prefers them more strongly. */
-const DIFFICULTY_MARGIN = 0.5
+const DIFFICULTY_MARGIN = 1.5
 const RANDOM_MOVE_COUNT_PROBABILITY = 0.4
 
 /** An ideal problem, which the sequence then approximates with real holds. */
 export interface Plan {
   /** The start, one step per hand hold, and the end. */
   steps: Step[]
+  /** The mean over all hand holds. */
   difficulty: number
   moveDistanceM: number
 }

@@ -1,7 +1,7 @@
 import { clampToRange } from '@/lib/geometry/clamp'
 
-import { GRADE_TOLERANCE } from './generation-request'
-import type { SearchSpace } from './search-space'
+import { GRADE_TOLERANCE } from '../generation-request'
+import type { SearchSpace } from '../search-space'
 
 // Each budget is divided by the number of hand holds, because a try costs more,
 // and achieves more, on a dense wall. Counting tries instead of milliseconds

@@ -2,19 +2,23 @@ import type { ProblemHold } from '@/data/shared/problem'
 import { type HoldsByRole, listProblemHolds } from '@/lib/grading/holds-by-role'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
-import { type GenerationSettings, GRADE_TOLERANCE } from './generation-request'
+import { type GenerationSettings, GRADE_TOLERANCE } from '../generation-request'
 import { getGradeError } from './graded-problem'
-import { getProblemKey } from './problem-key'
+import { getProblemKey } from '../problem-key'
 import { createSearchState, runTry } from './run-try'
-import { scaleProgress } from './scale-progress'
-import { DEFECT_PENALTY, getFootPenalty, getPenalty } from './score-problem'
+import { scaleProgress } from '../scale-progress'
 import { getSearchBudget, isGradeOutOfRange } from './search-budget'
-import type { SearchSpace } from './search-space'
-import { selectFeet } from './select-feet'
+import {
+  DEFECT_PENALTY,
+  getFootPenalty,
+  getPenalty
+} from '../scoring/score-problem'
+import type { SearchSpace } from '../search-space'
+import { selectFeet } from '../selection/select-feet'
 
 /** The tries that follow the first candidate: more while the best has a defect. */
 const MIN_EXTRA_TRY_COUNT = 3
-const MAX_EXTRA_TRY_COUNT = 40
+const MAX_EXTRA_TRY_COUNT = 60
 /** Ranks an avoided problem below every other. */
 const AVOIDED_PENALTY = 1000 * DEFECT_PENALTY
 
@@ -51,12 +55,10 @@ export function* searchProblem(
   let best: Candidate | null = null
   let firstCandidateIndex = Infinity
   let minGradeError = Infinity
-  for (
-    let index = 0;
-    index < tryLimit && state.planCount < planLimit;
-    index++
-  ) {
+  for (let index = 0; index < tryLimit; index++) {
+    if (state.planCount >= planLimit) break
     if (best && index > firstCandidateIndex + getExtraTryCount(best)) break
+
     const progress = Math.max(index / tryLimit, state.planCount / planLimit)
     yield progress
     const problem = yield* scaleProgress(runTry(state), progress, progress)
@@ -65,9 +67,7 @@ export function* searchProblem(
     grades.push(problem.grade)
     const gradeError = getGradeError(problem, settings.grade)
     minGradeError = Math.min(minGradeError, gradeError)
-    if (isGradeOutOfRange(minGradeError, index, tryLimit)) {
-      break
-    }
+    if (isGradeOutOfRange(minGradeError, index, tryLimit)) break
     if (gradeError > GRADE_TOLERANCE) continue
 
     const isAvoided = avoidedKeys?.has(

@@ -2,8 +2,8 @@ import type { Point } from '@/data/shared/wall'
 import { clampToRange } from '@/lib/geometry/clamp'
 import { pickItem, pickNumber, type Random } from '@/lib/random/seeded-random'
 
-import { getPolylineLength } from './polyline'
-import { getHeightRangeM, type SearchSpace } from './search-space'
+import { getPolylineLength } from '../polyline'
+import { getHeightRangeM, type SearchSpace } from '../search-space'
 
 const MAX_START_HEIGHT_M = 1.4
 const START_HEIGHT_SPREAD_M = 0.3

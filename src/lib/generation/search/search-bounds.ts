@@ -3,14 +3,14 @@ import { getDistance } from '@/lib/geometry/distance'
 import type { SurfaceHold } from '@/lib/geometry/wall-layout'
 import { clampGrade, getUnclampedGrade } from '@/lib/grading/grade-formula'
 
-import { MOVE_COUNT_RANGES } from './generation-request'
-import { getRange, type Range } from './range'
+import { MOVE_COUNT_RANGES } from '../generation-request'
+import { getRange, type Range } from '../range'
 import {
   getHeightRangeM,
   MAX_PATH_DISTANCE_M,
   type SearchSpace
-} from './search-space'
-import { getClearanceM } from './select-hold'
+} from '../search-space'
+import { getClearanceM } from '../selection/select-hold'
 
 /** No problem is easier than the best holds with the shortest moves, or harder than the reverse. */
 export function getGradeBounds(

@@ -6,6 +6,7 @@ import {
   listSequenceHolds
 } from '@/lib/grading/holds-by-role'
 
+import { findCheapestHold, getClearanceM } from './select-hold'
 import {
   countUnusableFeet,
   IDEAL_FOOT_DROP_M,
@@ -13,11 +14,10 @@ import {
   listLoadedHolds,
   listUnsupportedHolds,
   MAX_FOOT_SIDE_OFFSET_M
-} from './foot-support'
-import { findHoldsInRadius } from './reach-graph'
-import { getMaxFootCount } from './rule-set'
-import { isHandHold, type SearchSpace } from './search-space'
-import { findCheapestHold, getClearanceM } from './select-hold'
+} from '../scoring/foot-support'
+import { findHoldsInRadius } from '../search/reach-graph'
+import { getMaxFootCount } from '../search/rule-set'
+import { isHandHold, type SearchSpace } from '../search-space'
 
 /** One for each foot at the start. */
 const PREFERRED_FOOT_COUNT = 2

@@ -4,9 +4,9 @@ import { getDistance } from '@/lib/geometry/distance'
 import type { SurfaceHold } from '@/lib/geometry/wall-layout'
 import type { HoldsByRole } from '@/lib/grading/holds-by-role'
 
-import { IDEAL_FOOT_DROP_M } from './foot-support'
-import { findNearestIndex, getNearestDistance } from './polyline'
-import type { SearchSpace } from './search-space'
+import { findNearestIndex, getNearestDistance } from '../polyline'
+import { IDEAL_FOOT_DROP_M } from '../scoring/foot-support'
+import type { SearchSpace } from '../search-space'
 
 const MAX_LINE_COUNT = 10
 const ACCEPTED_DETOUR_M = 0.3
