@@ -9,7 +9,6 @@ import { FAKE_SERVER_PORT } from './server/port'
 export async function loadApp(): Promise<ReactElement> {
   // localhost would be the phone itself, and hostUri names the machine that runs Metro.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`)
-  return renderDevApp(
-    createDeviceServices(`http://${hostname}:${FAKE_SERVER_PORT}`)
-  )
+  const apiUrl = `http://${hostname}:${FAKE_SERVER_PORT}`
+  return renderDevApp(apiUrl, createDeviceServices(apiUrl))
 }

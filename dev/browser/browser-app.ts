@@ -31,7 +31,7 @@ export async function createBrowserApp(): Promise<ReactElement> {
     localStorage.getItem(API_URL_KEY) ??
     `http://${location.hostname}:${FAKE_SERVER_PORT}`
 
-  return renderDevApp({
+  return renderDevApp(baseUrl, {
     openDatabase: () => database,
     settingsStorage: createSettingsStorage(),
     secureStorage,

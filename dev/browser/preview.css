@@ -4,3 +4,8 @@ textarea {
   outline: none;
   min-width: 0;
 }
+
+/* HeroUI hides the text field above a code's digit boxes only on iOS and Android. */
+input[autocomplete='one-time-code'] {
+  opacity: 0;
+}
