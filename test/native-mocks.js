@@ -34,6 +34,8 @@ jest.mock('expo-crypto', () => {
       nodeCrypto.hash(algorithm, text)
   }
 })
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 // expo-sqlite has no mock of its own. test/expo-sqlite-client.ts supplies a client.
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }))
 jest.mock('uniwind', () => ({

@@ -1,0 +1,50 @@
+import { useState } from 'react'
+
+import { playSuccessHaptic } from '@/components/haptics'
+import { showSuccessToast } from '@/components/toast'
+import { useAsyncAction } from '@/components/use-async-action'
+import { useDataStore } from '@/data/client/data-store-context'
+import { importWalls } from '@/data/client/import-walls'
+import type { BackupItem } from '@/data/shared/backup'
+import type { Tag } from '@/data/shared/tag'
+import { t } from '@/lib/i18n'
+import { useServices } from '@/services/services-context'
+
+interface Restore {
+  isPending: boolean
+  isRestored: boolean
+  progress: number
+  restoreItems(items: BackupItem[], tags: Tag[]): void
+}
+
+export function useRestore(): Restore {
+  const { imageStorage, scheduler } = useServices()
+  const store = useDataStore()
+  const { isPending, runAction } = useAsyncAction(t('backup.restore.failed'))
+  const [progress, setProgress] = useState(0)
+
+  async function paintProgress(value: number): Promise<void> {
+    setProgress(value)
+    // A timer that starts in a frame callback fires after that frame is drawn.
+    await new Promise(resolve => requestAnimationFrame(resolve))
+    await scheduler.waitForNextSlice()
+  }
+
+  async function importItems(items: BackupItem[], tags: Tag[]): Promise<void> {
+    await paintProgress(0)
+    await importWalls(store, imageStorage, items, {
+      tags,
+      onProgress: paintProgress
+    })
+    setProgress(1)
+    playSuccessHaptic()
+    showSuccessToast(t('backup.restore.done', { count: items.length }))
+  }
+
+  return {
+    isPending,
+    isRestored: progress === 1,
+    progress,
+    restoreItems: (items, tags) => runAction(() => importItems(items, tags))
+  }
+}
