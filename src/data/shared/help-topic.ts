@@ -1,17 +1,17 @@
-export const HELP_TOPICS = [
-  'photographing',
-  'supportedWalls',
-  'ratingHolds',
-  'problemRules',
-  'generating',
-  'grades',
-  'editing',
-  'sorting',
-  'logging',
-  'sharing',
-  'pro',
-  'backup',
-  'safety',
-  'privacy'
+export const HELP_GROUPS = [
+  { name: 'wall', topics: ['photographing', 'supportedWalls', 'ratingHolds'] },
+  {
+    name: 'problems',
+    topics: [
+      'problemRules',
+      'generating',
+      'grades',
+      'editing',
+      'sorting',
+      'logging'
+    ]
+  },
+  { name: 'app', topics: ['sharing', 'pro', 'backup', 'safety', 'privacy'] }
 ] as const
-export type HelpTopic = (typeof HELP_TOPICS)[number]
+
+export type HelpTopic = (typeof HELP_GROUPS)[number]['topics'][number]
