@@ -2,14 +2,13 @@ import {
   ImageManipulator,
   type ImageManipulatorContext,
   type ImageRef,
-  type ImageResult,
   SaveFormat
 } from 'expo-image-manipulator'
 
 import { MAX_PHOTO_SIDE_PX } from '@/data/shared/limits'
 import { FULL_IMAGE_RECT, type Rect } from '@/data/shared/wall'
 
-import type { ImageFiles, ImageStorage } from './image-storage'
+import type { ImageFiles, ImageStorage, StoredPhoto } from './image-storage'
 
 const THUMBNAIL_SIDE_PX = 720
 const JPEG_QUALITY = 0.85
@@ -28,60 +27,65 @@ async function renderImage<Result>(
   }
 }
 
-function encodeJpeg(
+/** Returns a context that crops `source`, and shrinks it to at most `maxSidePx`. */
+function fitImage(
   source: ImageRef,
   crop: Rect,
   maxSidePx: number
-): Promise<ImageResult> {
+): ImageManipulatorContext {
   const originX = Math.round(crop.x * source.width)
   const originY = Math.round(crop.y * source.height)
   const width = Math.round((crop.x + crop.width) * source.width) - originX
   const height = Math.round((crop.y + crop.height) * source.height) - originY
-  const scale = Math.min(1, maxSidePx / Math.max(width, height))
+  const scale = maxSidePx / Math.max(width, height)
 
+  // Each step can copy the bitmap, even when it changes nothing.
   const context = ImageManipulator.manipulate(source)
-    .crop({ originX, originY, width, height })
-    .resize({
+  if (width < source.width || height < source.height) {
+    context.crop({ originX, originY, width, height })
+  }
+  if (scale < 1) {
+    context.resize({
       width: Math.max(1, Math.round(width * scale)),
       height: Math.max(1, Math.round(height * scale))
     })
-  return renderImage(context, image =>
-    image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-  )
+  }
+  return context
 }
 
 /** Adds photo and thumbnail encoding to plain file access. */
 export function createImageStorage(files: ImageFiles): ImageStorage {
-  async function storeThumbnail(source: ImageRef, crop: Rect): Promise<string> {
-    const thumbnail = await encodeJpeg(source, crop, THUMBNAIL_SIDE_PX)
-    return files.moveImage(thumbnail.uri)
+  /** The encoder writes only pixels, so no metadata survives. */
+  async function saveJpeg(image: ImageRef): Promise<string> {
+    const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY }
+    return files.moveImage((await image.saveAsync(options)).uri)
+  }
+
+  async function addThumbnail(
+    imageUri: string,
+    image: ImageRef
+  ): Promise<StoredPhoto> {
+    const context = fitImage(image, FULL_IMAGE_RECT, THUMBNAIL_SIDE_PX)
+    const thumbnailUri = await renderImage(context, saveJpeg)
+    return { imageUri, thumbnailUri, imageW: image.width, imageH: image.height }
   }
 
   return {
     ...files,
+    // Both platforms apply the EXIF orientation as they load `sourceUri`.
     storePhoto: (sourceUri, crop = FULL_IMAGE_RECT) =>
-      renderImage(ImageManipulator.manipulate(sourceUri), async source => {
-        const photo = await encodeJpeg(source, crop, MAX_PHOTO_SIDE_PX)
-        return {
-          imageUri: await files.moveImage(photo.uri),
-          thumbnailUri: await storeThumbnail(source, crop),
-          imageW: photo.width,
-          imageH: photo.height
-        }
-      }),
+      renderImage(ImageManipulator.manipulate(sourceUri), source =>
+        renderImage(fitImage(source, crop, MAX_PHOTO_SIDE_PX), async image =>
+          addThumbnail(await saveJpeg(image), image)
+        )
+      ),
     async storeJpeg(jpegBytes) {
       const imageUri = await files.writeImage(jpegBytes)
       const sourceUri = files.resolveUri(imageUri)
       if (!sourceUri) throw new Error(`imageUri ${imageUri} was not written`)
 
-      return renderImage(
-        ImageManipulator.manipulate(sourceUri),
-        async source => ({
-          imageUri,
-          thumbnailUri: await storeThumbnail(source, FULL_IMAGE_RECT),
-          imageW: source.width,
-          imageH: source.height
-        })
+      return renderImage(ImageManipulator.manipulate(sourceUri), image =>
+        addThumbnail(imageUri, image)
       )
     }
   }

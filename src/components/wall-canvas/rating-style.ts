@@ -1,7 +1,7 @@
 /** Ordered by difficulty, from 1. None of them is the colour of a hold role. */
 export const RATING_COLORS = [
   '#2dd4bf',
-  '#dff4ff',
+  '#bfe9ff',
   '#a996ff',
   '#f5b0ff',
   '#ff5ca8'

@@ -5,11 +5,14 @@ import { ActionBar } from '@/components/action-bar'
 import { ActionButton } from '@/components/action-button'
 import { DeletedItemView } from '@/components/deleted-item-view'
 import type { ScreenProps } from '@/components/navigation/routes'
-import { ScreenHeader } from '@/components/navigation/screen-header'
 import { HoldOutlines } from '@/components/wall-canvas/hold-outlines'
 import { WallCanvas } from '@/components/wall-canvas/wall-canvas'
 import { useWall } from '@/data/client/use-wall'
 import { t } from '@/lib/i18n'
+
+import { MissingPhotoNotice } from './components/missing-photo-notice'
+import { WallFacts } from './components/wall-facts'
+import { WallMenu } from './components/wall-menu'
 
 export function WallHomeScreen({
   navigation,
@@ -22,33 +25,13 @@ export function WallHomeScreen({
   const { wall, holds } = wallData
   return (
     <>
-      <ScreenHeader
-        title={wall.name}
-        helpTopic="problemRules"
-        menuActions={[
-          {
-            label: t('walls.home.share'),
-            icon: 'share',
-            onSelect: () => navigation.navigate('ShareWall', { wallId })
-          },
-          {
-            label: t('walls.home.stats'),
-            icon: 'statistics',
-            requiresPro: true,
-            onSelect: () => navigation.navigate('Statistics', { wallId })
-          },
-          {
-            label: t('walls.home.editWall'),
-            icon: 'holds',
-            requiresPro: true,
-            onSelect: () => navigation.navigate('WallEditor', { wallId })
-          }
-        ]}
-      />
+      <WallMenu wall={wall} />
       <WallCanvas photo={wall} holds={holds} accessibilityLabel={wall.name}>
         <HoldOutlines holds={holds} />
       </WallCanvas>
       <ActionBar>
+        <WallFacts wall={wall} holdCount={holds.length} />
+        <MissingPhotoNotice wall={wall} />
         <ActionButton
           icon="generate"
           label={t('walls.home.generate')}

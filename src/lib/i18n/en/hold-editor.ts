@@ -18,7 +18,7 @@ export const holdEditor = {
     empty: 'Tap Suggest holds, or tap each hold yourself.',
     mark: 'Tap to add or select a hold. Pinch to zoom.',
     selected: 'Drag to move it. Pinch to resize it.',
-    rate: '{{description}} Tap or sweep across holds like that.',
+    rate: 'Tap or sweep across holds like that. Two fingers pan.',
     type: 'Tap or sweep across holds to set their type.',
     erase: 'Tap or sweep across markers to remove them.'
   },
@@ -31,6 +31,7 @@ export const holdEditor = {
   larger: 'Larger',
   deleteHold: 'Delete hold',
   tooFewHolds: 'Add at least {{min}} holds',
+  holdsToGo: '{{count}} more to go.',
   tooManyHolds: 'A wall can have at most {{max, number}} holds',
   suggest: 'Suggest holds',
   suggesting: 'Finding holds…',

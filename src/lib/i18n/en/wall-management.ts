@@ -14,18 +14,15 @@ export const wallManagement = {
   },
   delete: {
     title: 'Delete wall',
-    question: 'Delete {{name}}?',
+    question: 'Delete this wall?',
     message: "This deletes the wall with its {{contents}}. You can't undo it."
   },
   replaceImage: {
     title: 'Replace image',
-    missingTitle: "This wall's photo is missing",
-    missingHint: 'Your holds and problems are safe.',
     pickTitle: 'A new photo, the same holds',
     pickHint:
       'Photograph the whole wall, then mark the same four corners as before. Your markers and problems follow.',
-    alignHint: 'Adjust them until the markers sit on their holds.',
-    anotherPhoto: 'Use another photo'
+    alignHint: 'Adjust them until the markers sit on their holds.'
   },
   editor: {
     title: 'Edit wall',

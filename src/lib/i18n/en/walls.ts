@@ -7,12 +7,18 @@ export const walls = {
   importWall: 'Import shared wall',
   tryExample: 'Try an example wall',
   exampleFailed: "Couldn't add the example wall",
+  draft: {
+    untitled: 'Unfinished wall',
+    continueSetup: 'Continue setup',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this wall?',
+    discardMessage: 'Its photo and the holds that you marked are deleted.'
+  },
   home: {
     generate: 'Generate',
     newProblem: 'New problem',
     problems: 'Problems',
     share: 'Share',
-    editWall: 'Edit wall',
     stats: 'Stats'
   }
 } as const

@@ -38,10 +38,12 @@ export const wizard = {
   },
   photo: {
     emptyTitle: 'Add a photo of your wall',
-    emptyHint: 'It stays on this phone unless you share the wall.',
+    emptyHint:
+      'The photo stays on this phone, unless you choose to share the wall.',
     preview: 'Your wall photo',
     camera: 'Take photo',
     library: 'Choose photo',
+    failed: "That didn't work. Try again.",
     openSettings: 'Open settings',
     clearsHolds_one: 'A new photo clears the hold that you marked',
     clearsHolds_other: 'A new photo clears the {{count}} holds that you marked',
@@ -97,9 +99,15 @@ export const wizard = {
   },
   attributes: {
     name: 'Name',
-    namePlaceholder: 'Garage wall',
+    namePlaceholder: 'e.g. Garage',
     nameRequired: 'Give your wall a name',
     type: 'Type',
+    types: {
+      home: 'Home',
+      spray: 'Spray',
+      board: 'Woody',
+      training: 'Training'
+    },
     height: 'Height ({{unit}})',
     width: 'Width ({{unit}})',
     sizeHint: 'Measure the height along the climbing surface.',

@@ -3,24 +3,16 @@ import type { ReactElement } from 'react'
 import { ActionButton } from '@/components/action-button'
 import { useStackNavigation } from '@/components/navigation/routes'
 import { StatusView } from '@/components/status-view'
-import { useAsyncAction } from '@/components/use-async-action'
-import { useDataStore } from '@/data/client/data-store-context'
 import { t } from '@/lib/i18n'
-import { useServices } from '@/services/services-context'
 
-import { addExampleWall } from '../lib/add-example-wall'
+import type { ExampleWallAction } from '../lib/use-example-wall'
 
-export function NoWallsView(): ReactElement {
+export function NoWallsView({
+  exampleWall
+}: {
+  exampleWall: ExampleWallAction
+}): ReactElement {
   const navigation = useStackNavigation()
-  const store = useDataStore()
-  const { imageStorage } = useServices()
-  const { isPending, runAction } = useAsyncAction(t('walls.exampleFailed'))
-
-  async function openExampleWall(): Promise<void> {
-    const wallId = await addExampleWall(store, imageStorage)
-    navigation.navigate('WallHome', { wallId })
-  }
-
   return (
     <StatusView
       illustration="wall"
@@ -41,8 +33,8 @@ export function NoWallsView(): ReactElement {
       <ActionButton
         variant="ghost"
         label={t('walls.tryExample')}
-        isPending={isPending}
-        onPress={() => runAction(openExampleWall)}
+        isPending={exampleWall.isPending}
+        onPress={exampleWall.openExampleWall}
       />
     </StatusView>
   )

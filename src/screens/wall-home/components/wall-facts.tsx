@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react'
+import { Text, View } from 'react-native'
+
+import { MAX_CONTROL_FONT_SCALE } from '@/components/text-scale'
+import { useFormatters } from '@/components/use-formatters'
+import { useDatabaseQuery } from '@/data/client/data-store-context'
+import { countProblems } from '@/data/client/queries/problems'
+import type { Wall } from '@/data/shared/wall'
+import { t } from '@/lib/i18n'
+
+interface WallFactsProps {
+  wall: Wall
+  holdCount: number
+}
+
+export function WallFacts({ wall, holdCount }: WallFactsProps): ReactElement {
+  const { formatLength } = useFormatters()
+  const problemCount = useDatabaseQuery(countProblems, wall.id)
+  const counts = [
+    t('common.holdCount', { count: holdCount }),
+    t('common.problemCount', { count: problemCount })
+  ]
+  const attributes = [
+    t(`common.wallTypes.${wall.type}`),
+    `${formatLength(wall.widthM)} × ${formatLength(wall.heightM)}`,
+    t('common.angle', { angleDeg: wall.angleDeg })
+  ]
+  return (
+    <View className="pb-1">
+      <Text
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="text-center text-base font-semibold text-foreground"
+      >
+        {counts.join(' · ')}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="text-center text-sm text-muted"
+      >
+        {attributes.join(' · ')}
+      </Text>
+    </View>
+  )
+}
