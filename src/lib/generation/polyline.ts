@@ -9,11 +9,7 @@ export function getPolylineLength(points: Point[]): number {
   return length
 }
 
-export function interpolatePoints(
-  from: Point,
-  to: Point,
-  fraction: number
-): Point {
+function interpolatePoints(from: Point, to: Point, fraction: number): Point {
   return {
     x: from.x + (to.x - from.x) * fraction,
     y: from.y + (to.y - from.y) * fraction

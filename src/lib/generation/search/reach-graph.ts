@@ -34,11 +34,10 @@ export function* hasRoute(
   sourceHolds: SurfaceHold[],
   targetHolds: SurfaceHold[]
 ): SlicedTask<boolean> {
-  const targets = new Set(targetHolds)
   const visited = new Set(sourceHolds)
   const stack = [...sourceHolds]
   for (let hold = stack.pop(); hold; hold = stack.pop()) {
-    if (targets.has(hold)) return true
+    if (targetHolds.some(target => visited.has(target))) return true
     for (const neighbor of graph.getNeighbors(hold)) {
       if (visited.has(neighbor)) continue
       visited.add(neighbor)

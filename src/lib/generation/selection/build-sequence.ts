@@ -80,7 +80,9 @@ function canFinish(
   stepIndex: number
 ): boolean {
   const rangeM = (plan.steps.length - 1 - stepIndex) * space.reachM
-  return space.allowedHolds.end.some(
+  const endHolds = space.allowedHolds.end
+  if (endHolds[0].positionM.y - hold.positionM.y > rangeM) return false
+  return endHolds.some(
     end =>
       getDistance(hold.positionM, end.positionM) <= rangeM &&
       end !== hold &&
