@@ -50,10 +50,7 @@ export const EMPTY_FILTERS: ProblemFilters = {
   holdIds: []
 }
 
-/**
- * One row of the list's query. The JSON columns stay text, because parsing and
- * comparing them for every problem would cost more than the rest of the list.
- */
+/** One row of the list's query. */
 export interface ProblemSummary extends Pick<
   Problem,
   'id' | 'name' | 'grade' | 'source' | 'createdAt'
@@ -61,8 +58,7 @@ export interface ProblemSummary extends Pick<
   ascentCount: number
   sendCount: number
   footRule: FootRule | null
-  /** An object of roles by holdId. */
-  holdRolesJson: string
-  tagIdsJson: string
-  ruleKindsJson: string
+  /** Comma-separated, or null when the problem has none. */
+  joinedTagIds: string | null
+  joinedRuleKinds: string | null
 }

@@ -1,15 +1,14 @@
-import type { FootRule } from '@/data/shared/gen-rule'
 import {
   EMPTY_FILTERS,
   type ProblemFilters,
   type StatusFilter
 } from '@/data/shared/problem-list'
+import { getFootRule } from '@/lib/problem/rules'
 import { foldText } from '@/lib/text/collation'
 
 import type { ListedProblem } from './listed-problem'
 
-/** The standard rules, which apply to a problem without a foot rule. */
-const IMPLICIT_FOOT_RULE: FootRule = 'marked'
+const DEFAULT_FOOT_RULE = getFootRule([])
 
 const STATUS_PREDICATES: Record<
   StatusFilter,
@@ -21,16 +20,18 @@ const STATUS_PREDICATES: Record<
   project: problem => problem.ascentCount > 0 && problem.sendCount === 0
 }
 
-/** Returns whether each of `identifiers` is a whole string in `json`. */
-function containsAll(json: string, identifiers: string[]): boolean {
-  return identifiers.every(identifier => json.includes(`"${identifier}"`))
+function containsAll(values: string[], requiredValues: string[]): boolean {
+  return requiredValues.every(value => values.includes(value))
 }
 
+/** `holdMatchIds` are the ids of the problems that use all of `filters.holdIds`. */
 export function filterProblems(
   problems: ListedProblem[],
-  filters: ProblemFilters
+  filters: ProblemFilters,
+  holdMatchIds: string[]
 ): ListedProblem[] {
   const { status, source, footRule } = filters
+  const holdMatches = filters.holdIds.length > 0 ? new Set(holdMatchIds) : null
   const [minGrade, maxGrade] = filters.gradeRange
   return problems.filter(
     problem =>
@@ -38,10 +39,10 @@ export function filterProblems(
       problem.grade <= maxGrade &&
       (!status || STATUS_PREDICATES[status](problem)) &&
       (!source || problem.source === source) &&
-      (!footRule || (problem.footRule ?? IMPLICIT_FOOT_RULE) === footRule) &&
-      containsAll(problem.tagIdsJson, filters.tagIds) &&
-      containsAll(problem.ruleKindsJson, filters.ruleKinds) &&
-      containsAll(problem.holdRolesJson, filters.holdIds)
+      (!footRule || (problem.footRule ?? DEFAULT_FOOT_RULE) === footRule) &&
+      containsAll(problem.tagIds, filters.tagIds) &&
+      containsAll(problem.ruleKinds, filters.ruleKinds) &&
+      (!holdMatches || holdMatches.has(problem.id))
   )
 }
 

@@ -24,6 +24,8 @@ export interface RowItem {
   type: 'row'
   key: string
   problem: ListedProblem
+  /** The position among the problems, not counting headers. */
+  index: number
   isFirst: boolean
   isLast: boolean
 }
@@ -46,13 +48,20 @@ export function createListItems(
         sectionEndIndex += 1
       items.push({
         type: 'header',
-        key: `header-${sectionKeys[index]}`,
+        key: `header-${problem.id}`,
         firstProblem: problem,
         problemCount: sectionEndIndex - index
       })
     }
     const isLast = index === sectionEndIndex - 1
-    items.push({ type: 'row', key: problem.id, problem, isFirst, isLast })
+    items.push({
+      type: 'row',
+      key: problem.id,
+      problem,
+      index,
+      isFirst,
+      isLast
+    })
   })
   return items
 }

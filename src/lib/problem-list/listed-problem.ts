@@ -1,4 +1,3 @@
-import type { HoldRole, ProblemHold } from '@/data/shared/problem'
 import type { ProblemSummary } from '@/data/shared/problem-list'
 import { getLocalDate } from '@/lib/dates/local-date'
 import { createSortKey, foldText } from '@/lib/text/collation'
@@ -12,6 +11,8 @@ export interface ListedProblem extends ProblemSummary {
   initial: string
   nameSortKey: string
   createdDate: string
+  tagIds: string[]
+  ruleKinds: string[]
 }
 
 export function createListedProblem(summary: ProblemSummary): ListedProblem {
@@ -22,11 +23,8 @@ export function createListedProblem(summary: ProblemSummary): ListedProblem {
     foldedName,
     initial,
     nameSortKey: initial + createSortKey(foldedName),
-    createdDate: getLocalDate(summary.createdAt)
+    createdDate: getLocalDate(summary.createdAt),
+    tagIds: summary.joinedTagIds?.split(',') ?? [],
+    ruleKinds: summary.joinedRuleKinds?.split(',') ?? []
   }
-}
-
-export function parseProblemHolds(summary: ProblemSummary): ProblemHold[] {
-  const roles: Record<string, HoldRole> = JSON.parse(summary.holdRolesJson)
-  return Object.entries(roles).map(([holdId, role]) => ({ holdId, role }))
 }

@@ -11,6 +11,7 @@ interface Extent {
 }
 
 function getExtent(coordinates: number[]): Extent {
+  if (coordinates.length === 0) return { min: 0, max: 1 }
   return { min: Math.min(...coordinates), max: Math.max(...coordinates) }
 }
 
@@ -34,7 +35,7 @@ function getImageOffset(
 
 /**
  * Returns the image's rect in a thumbnail, in view points, such that all of
- * `points` (at least one) are `padding` inside the view, even beyond the image.
+ * `points` are `padding` inside the view, even beyond the image.
  */
 export function getThumbnailImageRect(
   viewSize: Size,

@@ -35,6 +35,7 @@ export function LogbookScreen(): ReactElement {
         </StatusView>
       ) : (
         <FlashList
+          testID="logbook-list"
           data={dates}
           keyExtractor={date => date}
           // Anchoring would hide a new day above the top edge.

@@ -5,7 +5,7 @@ import { normalizeTagName, tagNameSchema } from '@/data/shared/tag'
 import { insertRows } from './insert-rows'
 import type { MutationContext } from '../data-store'
 import { findTagByName } from '../queries/tags'
-import { problemDrafts, problemTags, tags } from '../schema'
+import { problemTags, tags } from '../schema'
 
 function createNameColumns(name: string): Omit<typeof tags.$inferInsert, 'id'> {
   return {
@@ -41,16 +41,6 @@ export function renameTag(
 
 export function deleteTag({ database }: MutationContext, tagId: string): void {
   database.delete(tags).where(eq(tags.id, tagId)).run()
-
-  // No foreign key reaches a draft's JSON, and an unknown tagId would fail its save.
-  for (const { id, values } of database.select().from(problemDrafts).all()) {
-    const tagIds = values.tagIds.filter(draftTagId => draftTagId !== tagId)
-    database
-      .update(problemDrafts)
-      .set({ values: { ...values, tagIds } })
-      .where(eq(problemDrafts.id, id))
-      .run()
-  }
 }
 
 export function setProblemTags(

@@ -52,13 +52,13 @@ export const problemList = {
     footRule: 'Foot rule',
     ruleKind: 'Generation rules',
     ruleKinds: {
-      forceHold: 'Forced holds',
-      excludeHold: 'Excluded holds',
+      forceHold: 'Chosen holds',
+      excludeHold: 'Avoided holds',
       path: 'Drawn path',
       maxMoveDist: 'Longest move',
-      handDifficulty: 'Hold difficulty',
+      handDifficulty: 'Hold rating',
       footCount: 'Number of feet',
-      footTypeOnly: 'Foot holds only'
+      footTypeOnly: 'Foot-only holds'
     },
     holds: 'Holds',
     holdsHint: 'Pick them on the wall',

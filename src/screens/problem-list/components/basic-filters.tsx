@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
-import { Text, View } from 'react-native'
+import { View } from 'react-native'
 
+import { FieldHeading } from '@/components/form/field-heading'
 import { ValueSlider } from '@/components/form/value-slider'
 import { useFormatters } from '@/components/use-formatters'
 import { MAX_GRADE, MIN_GRADE } from '@/data/shared/limits'
@@ -20,18 +21,13 @@ export function BasicFilters({
   return (
     <>
       <View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text
-            role="heading"
-            className="text-base font-medium text-foreground"
-          >
-            {t('problemList.filters.grade')}
-          </Text>
-          <Text className="text-base font-semibold text-accent">
-            {formatGradeRange(filters.gradeRange, formatGrade) ??
-              t('problemList.filters.anyGrade')}
-          </Text>
-        </View>
+        <FieldHeading
+          label={t('problemList.filters.grade')}
+          value={
+            formatGradeRange(filters.gradeRange, formatGrade) ??
+            t('problemList.filters.anyGrade')
+          }
+        />
         <ValueSlider
           accessibilityLabel={t('problemList.filters.grade')}
           values={filters.gradeRange}

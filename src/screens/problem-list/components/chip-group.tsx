@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { Text, View } from 'react-native'
 
 import { ChoiceChip } from '@/components/choice-chip'
+import { FieldHeading } from '@/components/form/field-heading'
 import { playSelectionHaptic } from '@/components/haptics'
 
 interface ChipGroupProps<Value> {
@@ -24,9 +25,7 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <View className="gap-0.5">
-      <Text role="heading" className="text-base font-medium text-foreground">
-        {title}
-      </Text>
+      <FieldHeading label={title} />
       {options.length === 0 && (
         <Text className="text-sm text-muted">{emptyText}</Text>
       )}

@@ -6,6 +6,7 @@ import { StatusView } from '@/components/status-view'
 import { MAX_CONTROL_FONT_SCALE } from '@/components/text-scale'
 import { useFormatters } from '@/components/use-formatters'
 import { useDatabaseQuery } from '@/data/client/data-store-context'
+import { listProblemIdsUsingHolds } from '@/data/client/queries/problem-summaries'
 import { listTags } from '@/data/client/queries/tags'
 import type { WallData } from '@/data/client/use-wall'
 import { EMPTY_FILTERS } from '@/data/shared/problem-list'
@@ -43,7 +44,14 @@ export function ProblemBrowser({
   const { filters, updateFilters } = controls
   const activeFilters = listActiveFilters(filters, tags, formatGrade)
   const hasActiveFilters = activeFilters.length > 0
-  const matches = searchProblems(filterProblems(problems, filters), searchText)
+  const holdMatchIds = useDatabaseQuery(
+    listProblemIdsUsingHolds,
+    ...filters.holdIds
+  )
+  const matches = searchProblems(
+    filterProblems(problems, filters, holdMatchIds),
+    searchText
+  )
 
   function showAllProblems(): void {
     setSearchText('')
@@ -109,7 +117,7 @@ export function ProblemBrowser({
         </StatusView>
       ) : (
         <ProblemSections
-          wallData={wallData}
+          photo={wallData.wall}
           sortedProblems={matches}
           sortMode={sortOrder.mode}
           scrollResetKey={JSON.stringify([sortOrder, filters, searchText])}

@@ -4,15 +4,13 @@ import { Pressable, Text, View } from 'react-native'
 
 import { GradeBadge } from '@/components/grade-badge'
 import { Icon } from '@/components/icon'
-import type { WallData } from '@/data/client/use-wall'
+import { useDatabaseQuery } from '@/data/client/data-store-context'
+import { listProblemMarkers } from '@/data/client/queries/problem-summaries'
+import type { WallPhoto } from '@/data/shared/wall'
 import { t } from '@/lib/i18n'
 import type { RowItem } from '@/lib/problem-list/list-items'
-import {
-  type ListedProblem,
-  parseProblemHolds
-} from '@/lib/problem-list/listed-problem'
 
-import { ProblemThumbnail, type ThumbnailMarker } from './problem-thumbnail'
+import { ProblemThumbnail } from './problem-thumbnail'
 
 const STATUS_STYLES = {
   sent: { icon: 'checkCircle', color: 'success', className: 'text-success' },
@@ -37,34 +35,26 @@ function StatusLabel({ status, label }: StatusLabelProps): ReactElement {
   )
 }
 
-function listMarkers(
-  problem: ListedProblem,
-  { layout, deletedHolds }: WallData
-): ThumbnailMarker[] {
-  return parseProblemHolds(problem).flatMap<ThumbnailMarker>(
-    ({ holdId, role }) => {
-      const hold = layout.holdsById.get(holdId)
-      if (hold) return { ...hold, kind: role }
-      const deletedHold = deletedHolds.find(({ id }) => id === holdId)
-      return deletedHold ? { ...deletedHold, kind: 'crossedOut' } : []
-    }
-  )
-}
-
 interface ProblemRowProps {
   item: RowItem
-  wallData: WallData
+  photo: WallPhoto
+  /** The problems whose markers are read together, this one included. */
+  pageProblemIds: string[]
   onOpen: (problemId: string) => void
 }
 
 export function ProblemRow({
   item,
-  wallData,
+  photo,
+  pageProblemIds,
   onOpen
 }: ProblemRowProps): ReactElement {
   const { problem, isFirst, isLast } = item
   const { sendCount, ascentCount } = problem
-  const markers = listMarkers(problem, wallData)
+  const markers = useDatabaseQuery(
+    listProblemMarkers,
+    ...pageProblemIds
+  ).filter(marker => marker.problemId === problem.id)
 
   return (
     <Pressable
@@ -77,7 +67,7 @@ export function ProblemRow({
       onPress={() => onOpen(problem.id)}
     >
       {!isFirst && <Separator className="absolute top-0 right-4 left-22" />}
-      <ProblemThumbnail photo={wallData.wall} markers={markers} />
+      <ProblemThumbnail photo={photo} markers={markers} />
       <View className="flex-1 gap-0.5">
         <Text
           testID="problem-name"
@@ -102,7 +92,7 @@ export function ProblemRow({
               label={t('ascents.statuses.project')}
             />
           )}
-          {markers.some(marker => marker.kind === 'crossedOut') && (
+          {markers.some(marker => marker.deletedAt !== null) && (
             <StatusLabel status="missingHold" label={t('common.missingHold')} />
           )}
         </View>

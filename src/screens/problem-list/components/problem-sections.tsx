@@ -7,8 +7,8 @@ import { useStackNavigation } from '@/components/navigation/routes'
 import { SectionHeader } from '@/components/section-header'
 import { useFormatters } from '@/components/use-formatters'
 import { useToday } from '@/components/use-today'
-import type { WallData } from '@/data/client/use-wall'
 import type { SortMode } from '@/data/shared/problem-list'
+import type { WallPhoto } from '@/data/shared/wall'
 import { formatDay } from '@/lib/format/day'
 import { t } from '@/lib/i18n'
 import { createListItems, type ListItem } from '@/lib/problem-list/list-items'
@@ -16,8 +16,16 @@ import type { ListedProblem } from '@/lib/problem-list/listed-problem'
 
 import { ProblemRow } from './problem-row'
 
+/** The number of rows that share one query for their markers. */
+const PAGE_SIZE = 30
+
+function getPageIds(problemIds: string[], index: number): string[] {
+  const startIndex = index - (index % PAGE_SIZE)
+  return problemIds.slice(startIndex, startIndex + PAGE_SIZE)
+}
+
 interface ProblemSectionsProps {
-  wallData: WallData
+  photo: WallPhoto
   sortedProblems: ListedProblem[]
   sortMode: SortMode
   /** The list scrolls to the top when this changes, and otherwise keeps its position. */
@@ -25,7 +33,7 @@ interface ProblemSectionsProps {
 }
 
 export function ProblemSections({
-  wallData,
+  photo,
   sortedProblems,
   sortMode,
   scrollResetKey
@@ -35,6 +43,7 @@ export function ProblemSections({
   const { bottom } = useSafeAreaInsets()
   const today = useToday()
   const listRef = useRef<FlashListRef<ListItem>>(null)
+  const problemIds = sortedProblems.map(problem => problem.id)
 
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
@@ -42,8 +51,7 @@ export function ProblemSections({
 
   function openProblem(problemId: string): void {
     Keyboard.dismiss()
-    const siblingIds = sortedProblems.map(problem => problem.id)
-    navigation.navigate('ProblemDetail', { problemId, siblingIds })
+    navigation.navigate('ProblemDetail', { problemId, siblingIds: problemIds })
   }
 
   function getSectionTitle(problem: ListedProblem): string {
@@ -66,6 +74,7 @@ export function ProblemSections({
   return (
     <FlashList
       ref={listRef}
+      testID="problem-list"
       data={createListItems(sortedProblems, sortMode)}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
@@ -82,7 +91,12 @@ export function ProblemSections({
               detail={String(item.problemCount)}
             />
           ) : (
-            <ProblemRow item={item} wallData={wallData} onOpen={openProblem} />
+            <ProblemRow
+              item={item}
+              photo={photo}
+              pageProblemIds={getPageIds(problemIds, item.index)}
+              onOpen={openProblem}
+            />
           )}
         </View>
       )}

@@ -4,11 +4,12 @@ import Svg, { Path, Rect } from 'react-native-svg'
 
 import {
   MARKER_STYLES,
-  type MarkerKind,
+  type MarkerStyle,
   WALL_COLORS
 } from '@/components/wall-canvas/wall-style'
 import { WallImage } from '@/components/wall-image'
-import type { Point, WallPhoto } from '@/data/shared/wall'
+import type { ProblemMarker } from '@/data/client/queries/problem-summaries'
+import type { WallPhoto } from '@/data/shared/wall'
 import { getThumbnailImageRect } from '@/lib/problem-list/thumbnail-crop'
 
 const VIEW_SIZE = { width: 64, height: 76 }
@@ -19,13 +20,13 @@ const MARKER_STROKE_WIDTH = 0.55
 /** Every row lays the photo out at this size and scales it, so all share one decoded bitmap. */
 const IMAGE_LAYOUT_SIDE_PT = 240
 
-export interface ThumbnailMarker extends Point {
-  kind: MarkerKind
+function getMarkerStyle({ role, deletedAt }: ProblemMarker): MarkerStyle {
+  return MARKER_STYLES[deletedAt === null ? role : 'crossedOut']
 }
 
 interface ProblemThumbnailProps {
   photo: WallPhoto
-  markers: ThumbnailMarker[]
+  markers: ProblemMarker[]
 }
 
 /** The wall's thumbnail, cropped to a problem's markers. */
@@ -40,11 +41,17 @@ export function ProblemThumbnail({
     height: photo.imageH * pointsPerPixel
   }
   const rect = getThumbnailImageRect(VIEW_SIZE, imageSize, markers, PADDING_PT)
-  const transform = [
+  const imageTransform = [
     { translateX: rect.x },
     { translateY: rect.y },
     { scale: rect.width / imageSize.width }
   ]
+
+  function getMarkerTransform(marker: ProblemMarker): string {
+    const x = rect.x + marker.x * rect.width
+    const y = rect.y + marker.y * rect.height
+    return `translate(${x} ${y}) scale(${MARKER_RADIUS_PT})`
+  }
 
   return (
     <View
@@ -52,19 +59,19 @@ export function ProblemThumbnail({
       className="overflow-hidden rounded-xl bg-neutral-600"
       style={VIEW_SIZE}
     >
-      <View style={[styles.image, imageSize, { transform }]}>
+      <View style={[styles.image, imageSize, { transform: imageTransform }]}>
         <WallImage photo={photo} resolution="thumbnail" />
       </View>
       <Svg {...VIEW_SIZE} fill="none" style={StyleSheet.absoluteFill}>
         <Rect {...VIEW_SIZE} fill={WALL_COLORS.dimming} />
-        {markers.map(({ x, y, kind }, index) => (
+        {markers.map((marker, index) => (
           <Path
             // An index key lets a recycled row reuse its native views.
             key={index}
-            d={MARKER_STYLES[kind].path}
-            stroke={MARKER_STYLES[kind].color}
+            d={getMarkerStyle(marker).path}
+            stroke={getMarkerStyle(marker).color}
             strokeWidth={MARKER_STROKE_WIDTH}
-            transform={`translate(${rect.x + x * rect.width} ${rect.y + y * rect.height}) scale(${MARKER_RADIUS_PT})`}
+            transform={getMarkerTransform(marker)}
           />
         ))}
       </Svg>
