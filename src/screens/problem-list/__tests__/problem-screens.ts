@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import type { DataStore } from '@/data/client/data-store'
+import type { Services } from '@/services/services'
+import { createMemorySettingsStorage } from '@/test/memory-storage'
+import { renderApp } from '@/test/render-app'
+import {
+  insertTestAscent,
+  insertTestProblem,
+  insertTestWall
+} from '@/test/store'
+
+interface LaunchOptions {
+  /** Runs after insertProblems. */
+  seedDatabase?: (store: DataStore) => unknown
+  /** Stored JSON by settings key. */
+  settings?: Record<string, string>
+  services?: Partial<Services>
+}
+
+/** Newest first, the problems are Slab, Arête and Roof. Only Roof has an ascent, a flash. */
+export function insertProblems(store: DataStore) {
+  insertTestWall(store)
+  insertTestAscent(store, insertTestProblem(store, { name: 'Roof', grade: 4 }))
+  insertTestProblem(store, { name: 'Arête', grade: 2, source: 'generated' })
+  insertTestProblem(store, {
+    name: 'Slab',
+    grade: 10,
+    rules: [{ kind: 'footRule', payload: { footRule: 'none' } }]
+  })
+}
+
+export function launchApp({
+  seedDatabase,
+  settings,
+  services
+}: LaunchOptions = {}) {
+  const settingsStorage = createMemorySettingsStorage({
+    disclaimerAcknowledged: 'true',
+    ...settings
+  })
+  return renderApp({
+    seedDatabase: store => {
+      insertProblems(store)
+      seedDatabase?.(store)
+    },
+    services: { settingsStorage, ...services }
+  })
+}
+
+export async function pressText(text: string | RegExp) {
+  const element = await screen.findByText(text)
+  await act(async () => fireEvent.press(element))
+}
+
+export async function pressLabel(label: string) {
+  fireEvent.press(await screen.findByLabelText(label))
+}
+
+export async function openProblemList(options?: LaunchOptions) {
+  const services = await launchApp(options)
+  await pressText('Garage')
+  await pressText(/^Problems/)
+  return services
+}
+
+/** FlashList recycles rows, so their order in the tree is valid until the list first changes. */
+export function listProblemNames() {
+  return screen
+    .queryAllByTestId('problem-name')
+    .map(name => name.props.children)
+}
