@@ -34,6 +34,8 @@ jest.mock('expo-crypto', () => {
       nodeCrypto.hash(algorithm, text)
   }
 })
+// On Android, importing the picker throws unless its native modules are registered.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 // expo-sqlite has no mock of its own. test/expo-sqlite-client.ts supplies a client.
