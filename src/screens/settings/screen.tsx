@@ -1,3 +1,4 @@
+import Constants from 'expo-constants'
 import type { ReactElement } from 'react'
 import { Text } from 'react-native'
 
@@ -16,7 +17,6 @@ import { t } from '@/lib/i18n'
 import { ArmSpanRow } from './components/arm-span-row'
 import { ChoiceRow } from './components/choice-row'
 import { ProSection } from './components/pro-section'
-import { version } from '../../../package.json'
 
 export function SettingsScreen(): ReactElement {
   const navigation = useStackNavigation()
@@ -77,7 +77,9 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('HelpTopic', { topic: 'privacy' })}
         />
         <ListRow prefix="info" title={t('settings.version')}>
-          <Text className="text-base text-muted">{version}</Text>
+          <Text className="text-base text-muted">
+            {Constants.expoConfig?.version}
+          </Text>
         </ListRow>
       </ListSection>
     </ScrollScreen>

@@ -30,7 +30,6 @@ export const backup = {
     alreadyOnPhone: 'Already on this phone',
     copyHint:
       'Each chosen wall is added as a new wall, beside the ones you have.',
-    unnamedWall: 'Unnamed wall',
     unfinished: 'Setup not finished',
     confirm_zero: 'Restore',
     confirm_one: 'Restore {{count}} wall',

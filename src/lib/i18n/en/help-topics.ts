@@ -21,7 +21,7 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
       },
       {
         title: 'Stop whenever you like',
-        text: 'Your setup is kept. Tap the unfinished wall under Walls to carry on.'
+        text: 'Your setup is kept. Tap Continue setup under Walls to carry on.'
       }
     ]
   },

@@ -59,7 +59,7 @@ export function BackupWallRow({
       </View>
       <ListGroup.ItemContent>
         <ListGroup.ItemTitle>
-          {wall.name || t('backup.restore.unnamedWall')}
+          {wall.name || t('walls.draft.untitled')}
         </ListGroup.ItemTitle>
         <ListGroup.ItemDescription>
           {describeContents(wall)}

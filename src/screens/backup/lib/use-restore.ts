@@ -1,6 +1,7 @@
 import { useState } from 'react'
 
 import { playSuccessHaptic } from '@/components/haptics'
+import { useStackNavigation } from '@/components/navigation/routes'
 import { showSuccessToast } from '@/components/toast'
 import { useAsyncAction } from '@/components/use-async-action'
 import { useDataStore } from '@/data/client/data-store-context'
@@ -11,14 +12,15 @@ import { t } from '@/lib/i18n'
 import { useServices } from '@/services/services-context'
 
 interface Restore {
+  /** Stays true after a success, so that a tap on the closing screen restores nothing twice. */
   isPending: boolean
-  isRestored: boolean
   progress: number
   restoreItems(items: BackupItem[], tags: Tag[]): void
 }
 
 export function useRestore(): Restore {
   const { imageStorage, scheduler } = useServices()
+  const navigation = useStackNavigation()
   const store = useDataStore()
   const { isPending, runAction } = useAsyncAction(t('backup.restore.failed'))
   const [progress, setProgress] = useState(0)
@@ -39,11 +41,11 @@ export function useRestore(): Restore {
     setProgress(1)
     playSuccessHaptic()
     showSuccessToast(t('backup.restore.done', { count: items.length }))
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Walls' })
   }
 
   return {
-    isPending,
-    isRestored: progress === 1,
+    isPending: isPending || progress === 1,
     progress,
     restoreItems: (items, tags) => runAction(() => importItems(items, tags))
   }

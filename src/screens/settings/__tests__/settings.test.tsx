@@ -35,7 +35,7 @@ async function pickFile(
 }
 
 /** The backup has the wall Garage and an unnamed draft. */
-async function openRestoreSheet(options?: RenderOptions) {
+async function openRestoreView(options?: RenderOptions) {
   const zipBytes = await exportBackup(await createSeededDevice())
   const services = await openBackupScreen(options)
   await pickFile(services, new Blob([new Uint8Array(zipBytes)]))
@@ -122,7 +122,7 @@ describe('Backup', () => {
   })
 
   it('marks and deselects a wall that is already on the phone', async () => {
-    await openRestoreSheet({ seedDatabase: insertTestWall })
+    await openRestoreView({ seedDatabase: insertTestWall })
 
     expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
       /Garage.*Already on this phone/
@@ -130,23 +130,23 @@ describe('Backup', () => {
   })
 
   it('restores only the chosen walls', async () => {
-    await openRestoreSheet()
+    await openRestoreView()
 
     await pressText('Garage')
     await pressText('Restore 1 wall')
 
-    await screen.findByText('1 wall restored')
-    expect(screen.getByLabelText('0 Problems')).toBeOnTheScreen()
+    expect(await screen.findByText(/Continue setup/)).toBeOnTheScreen()
+    expect(screen.queryByText('Garage')).toBeNull()
   })
 
   it('can be retried after a failed restore', async () => {
-    const { imageStorage } = await openRestoreSheet()
+    const { imageStorage } = await openRestoreView()
     jest.spyOn(imageStorage, 'storeJpeg').mockRejectedValueOnce(new Error())
     await pressText('Restore 2 walls')
     await screen.findByText(/Nothing was changed/)
 
     await pressText('Restore 2 walls')
 
-    expect(await screen.findByLabelText('2 Walls')).toBeOnTheScreen()
+    expect(await screen.findByText('2 walls restored')).toBeOnTheScreen()
   })
 })
