@@ -18,7 +18,11 @@ import { ActionButton } from '../action-button'
 import { useDisabledSwipeBack } from '../navigation/use-disabled-swipe-back'
 import { StepButtons } from '../step-buttons'
 import { TaskProgress } from '../task-progress'
-import { CanvasCaption, type Caption } from '../wall-canvas/canvas-caption'
+import {
+  CanvasCaption,
+  type Caption,
+  CaptionRow
+} from '../wall-canvas/canvas-caption'
 
 interface HoldEditorProps {
   editor: HoldEditorModel
@@ -61,8 +65,16 @@ export function HoldEditor({
   const [wasSubmitRefused, setWasSubmitRefused] = useState(false)
   useDisabledSwipeBack()
 
+  const isSuggesting = progress !== null
   const holdCount = editor.holds.length
   const hasTooFewHolds = holdCount < MIN_HOLD_COUNT
+  const caption: Caption =
+    wasSubmitRefused && hasTooFewHolds
+      ? getTooFewHoldsCaption(holdCount)
+      : {
+          ...getEditorCaption(editor, wall),
+          ...(warning && { hint: warning, severity: 'warning' })
+        }
 
   return (
     <>
@@ -71,45 +83,42 @@ export function HoldEditor({
         photo={wall}
         pixels={pixels}
         bounds={bounds}
-        isReadOnly={progress !== null}
+        isReadOnly={isSuggesting}
       />
-      <ActionBar className="gap-1.5 pt-0">
-        <CanvasCaption
-          {...getEditorCaption(editor, wall)}
-          {...(warning && { hint: warning, severity: 'warning' })}
-          {...(wasSubmitRefused &&
-            hasTooFewHolds &&
-            getTooFewHoldsCaption(holdCount))}
-        >
-          <SelectionButtons editor={editor} />
-        </CanvasCaption>
+      <ActionBar className="gap-2 pt-0">
+        {isSuggesting ? (
+          <CaptionRow>
+            <View className="flex-1">
+              <TaskProgress
+                label={t('holdEditor.suggesting')}
+                progress={progress}
+                onCancel={cancelSuggestion}
+              />
+            </View>
+          </CaptionRow>
+        ) : (
+          <CanvasCaption {...caption}>
+            <SelectionButtons editor={editor} />
+          </CanvasCaption>
+        )}
         <ToolControls editor={editor} tools={tools} />
-        <View className="pt-1">
-          {progress === null ? (
-            <StepButtons onBack={onBack}>
-              <ActionButton
-                variant="secondary"
-                className="shrink grow px-3"
-                label={t('holdEditor.suggest')}
-                isDisabled={!pixels}
-                onPress={() => pixels && suggestHolds(pixels)}
-              />
-              <ActionButton
-                className="grow px-3"
-                label={submitLabel}
-                onPress={
-                  hasTooFewHolds ? () => setWasSubmitRefused(true) : onSubmit
-                }
-              />
-            </StepButtons>
-          ) : (
-            <TaskProgress
-              label={t('holdEditor.suggesting')}
-              progress={progress}
-              onCancel={cancelSuggestion}
-            />
-          )}
-        </View>
+        <StepButtons onBack={onBack}>
+          <ActionButton
+            variant="secondary"
+            className="shrink grow px-3"
+            label={t('holdEditor.suggest')}
+            isDisabled={!pixels || isSuggesting}
+            onPress={() => pixels && suggestHolds(pixels)}
+          />
+          <ActionButton
+            className="grow px-3"
+            label={submitLabel}
+            isDisabled={isSuggesting}
+            onPress={
+              hasTooFewHolds ? () => setWasSubmitRefused(true) : onSubmit
+            }
+          />
+        </StepButtons>
       </ActionBar>
     </>
   )

@@ -11,7 +11,7 @@ import { showErrorToast, showInfoToast, showSuccessToast } from '../toast'
 import { useAsyncAction } from '../use-async-action'
 import { useSlicedTask } from '../use-sliced-task'
 
-export interface HoldSuggestion {
+interface HoldSuggestion {
   /** Null unless the detection has run for a noticeable time. */
   progress: number | null
   suggestHolds(pixels: PixelImage): void
@@ -32,6 +32,8 @@ export function useHoldSuggestion(
   async function addSuggestions(pixels: PixelImage): Promise<void> {
     if (holds.length >= MAX_HOLD_COUNT) return showHoldLimitToast()
 
+    // Delete hold must not appear where Cancel was, under a late tap.
+    dispatch({ type: 'selectHold', holdId: null })
     const outcome = await runTask(
       detectHolds(pixels, { corners, existingCircles: holds })
     )

@@ -7,6 +7,8 @@ import {
   View
 } from 'react-native'
 
+import { clampToRange } from '@/lib/geometry/clamp'
+
 import { MAX_CONTROL_FONT_SCALE } from '../text-scale'
 
 /** One line of title and two lines of hint. */
@@ -20,20 +22,33 @@ export interface Caption {
   severity?: keyof typeof SEVERITY_CLASSES
 }
 
+/** A row under a wall canvas. Its height is fixed, so the wall never moves when its content changes. */
+export function CaptionRow({
+  children
+}: {
+  children: ReactNode
+}): ReactElement {
+  const { fontScale } = useWindowDimensions()
+  const height =
+    CAPTION_HEIGHT_PT * clampToRange(fontScale, 1, MAX_CONTROL_FONT_SCALE)
+  return (
+    <View className="flex-row items-center gap-1.5" style={{ height }}>
+      {children}
+    </View>
+  )
+}
+
 interface CanvasCaptionProps extends Caption {
   /** Shown at the end of the row. */
   children?: ReactNode
 }
 
-/** A message under a wall canvas. Its height is fixed, so the wall never moves when it changes. */
 export function CanvasCaption({
   title,
   hint,
   severity,
   children
 }: CanvasCaptionProps): ReactElement {
-  const { fontScale } = useWindowDimensions()
-  const height = CAPTION_HEIGHT_PT * Math.min(fontScale, MAX_CONTROL_FONT_SCALE)
   const severityClass = severity && SEVERITY_CLASSES[severity]
   const errorTitle = severity === 'error' ? title : null
 
@@ -42,7 +57,7 @@ export function CanvasCaption({
   }, [errorTitle])
 
   return (
-    <View className="flex-row items-center gap-1.5" style={{ height }}>
+    <CaptionRow>
       <View role={errorTitle ? 'alert' : undefined} className="flex-1 pl-1">
         <Text
           numberOfLines={1}
@@ -65,6 +80,6 @@ export function CanvasCaption({
         </Text>
       </View>
       {children}
-    </View>
+    </CaptionRow>
   )
 }

@@ -1,3 +1,4 @@
+import type { GenRule } from '@/data/shared/gen-rule'
 import {
   MAX_HOLD_COORDINATE,
   MAX_HOLD_RADIUS,
@@ -47,7 +48,8 @@ export function clampHoldPosition({ x, y }: Point): Point {
 }
 
 export interface PhotoAlignment {
-  alignPoint(point: Point): Point
+  /** Changes only a drawn path. */
+  alignRule(rule: GenRule): GenRule
   alignHold<Target extends Circle>(hold: Target): Target
 }
 
@@ -76,7 +78,10 @@ export function createPhotoAlignment(
     clampHoldPosition(projectPoint(point))
 
   return {
-    alignPoint,
+    alignRule: rule =>
+      rule.kind === 'path'
+        ? { ...rule, payload: { points: rule.payload.points.map(alignPoint) } }
+        : rule,
     alignHold: hold => ({
       ...hold,
       ...alignPoint(hold),

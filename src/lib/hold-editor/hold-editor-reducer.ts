@@ -9,7 +9,7 @@ import {
 } from '@/lib/history/undo-history'
 
 export type HoldTool = 'mark' | 'rate' | 'type' | 'erase'
-export type HoldType = NonNullable<Hold['defaultType']>
+type HoldType = NonNullable<Hold['defaultType']>
 type HoldChanges = Partial<Omit<Hold, 'id'>>
 
 export interface HoldEditorState {
@@ -23,7 +23,7 @@ export interface HoldEditorState {
   holdType: HoldType
 }
 
-export interface NewHold extends Circle {
+interface NewHold extends Circle {
   id: string
 }
 
@@ -131,7 +131,7 @@ export function reduceHoldEditor(
         action.hold
       ])
     case 'addSuggestions':
-      return addHolds({ ...state, selectedHoldId: null }, action.holds)
+      return addHolds(state, action.holds)
     case 'selectHold':
       return { ...state, selectedHoldId: action.holdId }
     case 'reshapeHold': {

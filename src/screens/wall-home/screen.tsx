@@ -5,6 +5,7 @@ import { ActionBar } from '@/components/action-bar'
 import { ActionButton } from '@/components/action-button'
 import { DeletedItemView } from '@/components/deleted-item-view'
 import type { ScreenProps } from '@/components/navigation/routes'
+import { ResumeDraftNotice } from '@/components/resume-draft-notice'
 import { HoldOutlines } from '@/components/wall-canvas/hold-outlines'
 import { WallCanvas } from '@/components/wall-canvas/wall-canvas'
 import { useWall } from '@/data/client/use-wall'
@@ -32,6 +33,7 @@ export function WallHomeScreen({
       <ActionBar>
         <WallFacts wall={wall} holdCount={holds.length} />
         <MissingPhotoNotice wall={wall} />
+        <ResumeDraftNotice wallId={wallId} />
         <ActionButton
           icon="generate"
           label={t('walls.home.generate')}

@@ -48,7 +48,7 @@ export function updateWallAttributes(
 function alignPathRules(
   { database }: MutationContext,
   wallId: string,
-  { alignPoint }: PhotoAlignment
+  { alignRule }: PhotoAlignment
 ): void {
   const rows = database
     .select({ id: genRules.id, kind: genRules.kind, payload: genRules.payload })
@@ -57,9 +57,7 @@ function alignPathRules(
     .where(and(eq(problems.wallId, wallId), eq(genRules.kind, 'path')))
     .all()
   for (const row of rows) {
-    const rule = genRuleSchema.parse(row)
-    if (rule.kind !== 'path') continue
-    const payload = { points: rule.payload.points.map(alignPoint) }
+    const { payload } = alignRule(genRuleSchema.parse(row))
     database
       .update(genRules)
       .set({ payload })

@@ -43,9 +43,12 @@ it('halves a radius when the wall appears half as large', () => {
 })
 
 it('keeps a hold far outside the new photo within the coordinate limits', () => {
-  const { alignPoint } = createPhotoAlignment(distant, closeUp)
+  const { alignHold } = createPhotoAlignment(distant, closeUp)
 
-  expect(alignPoint({ x: 1, y: 1 })).toEqual({ x: 1.5, y: 1.5 })
+  expect(alignHold(createTestHold({ x: 1, y: 1 }))).toMatchObject({
+    x: 1.5,
+    y: 1.5
+  })
 })
 
 it('measures the aspect ratio in pixels, not in image fractions', () => {

@@ -2,7 +2,7 @@ export const wallManagement = {
   saved: 'Wall saved',
   contents: '{{holds}}, {{problems}} and {{ascents}}',
   sharedCopyRemains:
-    'The copy that you shared stays online. You can stop sharing it from your account in Settings.',
+    'The copy that you shared stays online. You can stop sharing it in Settings, under Account.',
   backUpFirst: 'Back up first',
   details: { title: 'Wall details' },
   reset: {

@@ -9,6 +9,8 @@ import { useSaveAndClose } from '@/components/navigation/use-save-and-close'
 import { PhotoReplacement } from '@/components/wall-photo/photo-replacement'
 import { useDataStore } from '@/data/client/data-store-context'
 import { type FramedPhoto, saveWallEdits } from '@/data/client/mutations/walls'
+import { alignRememberedRules } from '@/data/client/settings/align-remembered-rules'
+import { useSettingsStore } from '@/data/client/settings/settings-context'
 import type { Hold, Wall } from '@/data/shared/wall'
 import { t } from '@/lib/i18n'
 
@@ -26,24 +28,26 @@ export function WallEditor({
   savedHolds
 }: WallEditorProps): ReactElement {
   const store = useDataStore()
+  const settings = useSettingsStore()
   const edits = useWallEdits(savedWall, savedHolds)
   const { isSaved, saveAndClose } = useSaveAndClose(t('wallManagement.saved'))
   const [isReplacingPhoto, setIsReplacingPhoto] = useState(false)
   const [isConfirmingSave, setIsConfirmingSave] = useState(false)
 
-  const { editor, wall, affectedProblemCount: count } = edits
+  const { editor, wall, newPhoto, affectedProblemCount: count } = edits
   const affectedProblemsText = t('wallManagement.editor.affectedProblems', {
     count
   })
 
   function saveEdits(): void {
     setIsConfirmingSave(false)
-    saveAndClose(() =>
+    saveAndClose(() => {
       store.runMutation(saveWallEdits, wall.id, {
         holds: editor.holds,
-        photo: edits.newPhoto
+        photo: newPhoto
       })
-    )
+      if (newPhoto) alignRememberedRules(settings, savedWall, newPhoto)
+    })
   }
 
   function finishReplacement(photo: FramedPhoto): void {

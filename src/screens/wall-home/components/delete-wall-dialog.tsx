@@ -7,6 +7,8 @@ import { useCloseScreen } from '@/components/navigation/use-close-screen'
 import { useDeleteWall } from '@/components/use-delete-wall'
 import { t } from '@/lib/i18n'
 
+import { BackupButton } from './backup-button'
+
 export interface ConfirmationProps {
   wallId: string
   isOpen: boolean
@@ -46,12 +48,7 @@ export function DeleteWallDialog({
         label={t('wallManagement.delete.title')}
         onPress={confirmDeletion}
       />
-      <ActionButton
-        variant="tertiary"
-        icon="backup"
-        label={t('wallManagement.backUpFirst')}
-        onPress={openBackup}
-      />
+      <BackupButton onPress={openBackup} />
     </ConfirmDialog>
   )
 }

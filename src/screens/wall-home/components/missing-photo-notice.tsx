@@ -23,7 +23,8 @@ export function MissingPhotoNotice({
       title={t('common.photoMissing')}
     >
       <ActionButton
-        variant="outline"
+        variant="secondary"
+        className="-my-1.5 -mr-2"
         label={t('wallManagement.replaceImage.title')}
         onPress={() => navigation.navigate('ReplaceImage', { wallId: wall.id })}
       />

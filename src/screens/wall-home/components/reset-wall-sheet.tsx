@@ -11,6 +11,7 @@ import { resetWall } from '@/data/client/mutations/wall-drafts'
 import { useSettingsStore } from '@/data/client/settings/settings-context'
 import { t } from '@/lib/i18n'
 
+import { BackupButton } from './backup-button'
 import type { ConfirmationProps } from './delete-wall-dialog'
 
 interface ResetFormProps {
@@ -44,12 +45,7 @@ function ResetForm({
           isDisabled={typedText.trim().toUpperCase() !== keyword}
           onPress={onReset}
         />
-        <ActionButton
-          variant="tertiary"
-          icon="backup"
-          label={t('wallManagement.backUpFirst')}
-          onPress={onBackUp}
-        />
+        <BackupButton onPress={onBackUp} />
       </View>
     </>
   )

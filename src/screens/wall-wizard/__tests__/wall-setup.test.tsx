@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 
 import { FULL_IMAGE_RECT, type Wall } from '@/data/shared/wall'
 import type { PhotoPickResult } from '@/services/photo-picker'
@@ -14,7 +14,7 @@ import { insertTestWall } from '@/test/store'
 const PICKED: PhotoPickResult = { status: 'picked', uri: 'file:///wall.jpg' }
 
 async function pressButton(label: string) {
-  fireEvent.press(await screen.findByLabelText(label))
+  await fireEventAsync.press(await screen.findByLabelText(label))
 }
 
 async function pickPhoto(
@@ -66,9 +66,7 @@ describe('photo step', () => {
   it('creates no draft when the picker is cancelled', async () => {
     await pickPhoto({ status: 'cancelled' })
 
-    await waitFor(() =>
-      expect(screen.getByLabelText('Choose photo')).toBeEnabled()
-    )
+    expect(screen.getByLabelText('Choose photo')).toBeEnabled()
     expect(
       screen.getByText('No wall yet', { includeHiddenElements: true })
     ).toBeOnTheScreen()
@@ -79,9 +77,7 @@ describe('photo step', () => {
 
     await pressButton('Open settings')
 
-    await waitFor(() =>
-      expect(photoPicker.openSettings).toHaveBeenCalledTimes(1)
-    )
+    expect(photoPicker.openSettings).toHaveBeenCalledTimes(1)
   })
 
   it('explains a file that is not an image', async () => {
@@ -102,7 +98,7 @@ describe('attributes step', () => {
     await renderDraft(NEW_DRAFT)
     await pressButton('Continue setup')
 
-    fireEvent.changeText(screen.getByLabelText('Height (m)'), '3,2')
+    await fireEventAsync.changeText(screen.getByLabelText('Height (m)'), '3,2')
 
     expect(await screen.findByLabelText('Width (m)')).toHaveDisplayValue('1.6')
   })
@@ -111,8 +107,8 @@ describe('attributes step', () => {
     await renderDraft(NEW_DRAFT)
     await pressButton('Continue setup')
 
-    fireEvent.changeText(screen.getByLabelText('Width (m)'), '2.4')
-    fireEvent.changeText(screen.getByLabelText('Height (m)'), '3')
+    await fireEventAsync.changeText(screen.getByLabelText('Width (m)'), '2.4')
+    await fireEventAsync.changeText(screen.getByLabelText('Height (m)'), '3')
 
     expect(await screen.findByLabelText('Width (m)')).toHaveDisplayValue('2.4')
   })

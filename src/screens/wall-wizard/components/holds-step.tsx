@@ -25,9 +25,14 @@ function useHoldsAutosave(wallId: string, holds: Hold[]): void {
   const autosaveHolds = useEffectEvent((changedHolds: Hold[]) => {
     runGuardedWrite(() => store.runAutosave(saveHolds, wallId, changedHolds))
   })
+  // Repeats the last write too, in case it failed.
+  const publishHolds = useEffectEvent(() => {
+    autosaveHolds(holds)
+    store.invalidateQueries()
+  })
 
   useEffect(() => autosaveHolds(holds), [holds])
-  useEffect(() => () => store.invalidateQueries(), [store])
+  useEffect(() => () => publishHolds(), [])
 }
 
 interface HoldsStepProps {
