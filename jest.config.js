@@ -32,6 +32,13 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createPhoneProject(platform) {
+  // Components rely on React Compiler's memoization, so the tests compile them as Metro does.
+  const caller = {
+    name: 'metro',
+    bundler: 'metro',
+    platform,
+    supportsReactCompiler: true
+  }
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -42,7 +49,10 @@ function createPhoneProject(platform) {
       '\\.css$': '<rootDir>/test/empty-stylesheet.js',
       ...moduleNameMapper
     },
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '^(?!.*node_modules).*\\.tsx?$': ['babel-jest', { caller }],
+      '\\.mjs$': 'babel-jest'
+    },
     transformIgnorePatterns: [
       `node_modules/(?!(${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')}))`
     ]
