@@ -115,15 +115,14 @@ test('a drag moves a marker while the wall stays still', async ({ app }) => {
 test('a pinch resizes the selected marker, and zooms anywhere else', async ({
   app
 }) => {
-  const largeHold = createTestHold({ y: 0.3, radius: 0.25 })
   const readRadius = async () => (await readStoredWall(app)).holds[0].radius
-  await launchHoldsStep(app, [largeHold])
+  await launchHoldsStep(app, [HOLD])
   const photoRect = await app.canvas.getPhotoRect()
-  await app.canvas.tapPoint(largeHold)
+  await app.canvas.tapPoint(HOLD)
   await expect(app.getButton('Delete hold')).toBeVisible()
 
-  await app.canvas.pinchAtPoint(largeHold, 3)
-  await expect.poll(readRadius).toBeGreaterThan(1.2 * largeHold.radius)
+  await app.canvas.pinchAtPoint(HOLD, 3)
+  await expect.poll(readRadius).toBeGreaterThan(1.2 * HOLD.radius)
   expect(await app.canvas.getPhotoRect()).toEqual(photoRect)
 
   await app.canvas.pinchAtPoint({ x: 0.3, y: 0.85 }, 3)

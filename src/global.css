@@ -23,6 +23,7 @@
       --color-accent-soft-foreground: #9d3a17;
       --color-default-hover: #dfdfe1;
       --color-danger-hover: #b21b1b;
+      --color-danger-soft: #c81e1e26;
       --color-danger-soft-hover: #c81e1e33;
       --color-danger-soft-foreground: #a22521;
     }
@@ -43,6 +44,7 @@
       --color-accent-soft-foreground: #fea96d;
       --color-default-hover: #323236;
       --color-danger-hover: #df6565;
+      --color-danger-soft: #f8717126;
       --color-danger-soft-hover: #f8717133;
       --color-danger-soft-foreground: #fd8f8c;
     }

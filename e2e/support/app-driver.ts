@@ -56,13 +56,13 @@ export class AppDriver {
       }
     }
     await this.writeFile(DATABASE_PATH, client.export())
-    await this.page.goto('/')
+    await this.loadPreview()
   }
 
   /** Discards everything but storage, as killing the app does. */
   async restartApp(): Promise<void> {
     await this.page.evaluate(() => window.flushFiles())
-    await this.page.goto('/')
+    await this.loadPreview()
   }
 
   /** Returns a copy of the app's database. */
@@ -120,6 +120,11 @@ export class AppDriver {
       .getByLabel(/^Go back$|, back$/)
       .filter({ visible: true })
       .tap()
+  }
+
+  private async loadPreview(): Promise<void> {
+    await this.page.goto('/')
+    await this.page.waitForFunction(() => 'flushFiles' in window)
   }
 
   private async writeSettings(

@@ -9,10 +9,13 @@ import {
   useState
 } from 'react'
 import { ScrollView } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { t } from '@/lib/i18n'
 
 import { IconButton } from './icon-button'
+
+const SHRINK_STYLE = { flexShrink: 1 }
 
 const InsideSheetContext = createContext(false)
 
@@ -48,28 +51,26 @@ function PresentedSheet({
     if (!isOpen) void sheetRef.current?.dismiss()
   }, [isOpen])
 
+  const header = (
+    <BottomSheet.Header isSticky className="flex-row items-center gap-2 pr-2">
+      <BottomSheet.Title className="flex-1 text-xl font-semibold">
+        {title}
+      </BottomSheet.Title>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </BottomSheet.Header>
+  )
+  // BottomSheet.Content cannot shrink, so a scroll view inside it would overflow a short screen.
   return (
     <BottomSheet
       ref={sheetRef}
       scrollableRef={scrollRef}
+      header={header}
       dismissible={isDismissible}
       initialDetentIndex={0}
+      style={SHRINK_STYLE}
       onDidDismiss={onDidClose}
     >
-      <BottomSheet.Content className="p-0">
-        <BottomSheet.Header
-          isSticky
-          className="flex-row items-center gap-2 pr-2"
-        >
-          <BottomSheet.Title className="flex-1 text-xl font-semibold">
-            {title}
-          </BottomSheet.Title>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </BottomSheet.Header>
+      <GestureHandlerRootView style={SHRINK_STYLE}>
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
@@ -77,7 +78,7 @@ function PresentedSheet({
         >
           <InsideSheetContext value>{children}</InsideSheetContext>
         </ScrollView>
-      </BottomSheet.Content>
+      </GestureHandlerRootView>
     </BottomSheet>
   )
 }

@@ -29,9 +29,9 @@ export function WallImage({
       <View
         role="img"
         aria-label={t('common.photoMissing')}
-        className="absolute inset-0 items-center justify-center bg-surface-tertiary"
+        className="absolute inset-0 items-center justify-center bg-zinc-500"
       >
-        <Icon name="photoMissing" size={28} color="muted" />
+        <Icon name="photoMissing" size={28} color="surface" />
       </View>
     )
   }

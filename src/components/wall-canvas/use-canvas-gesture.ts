@@ -41,6 +41,11 @@ export interface CanvasGestureHandlers {
   pinchOverride?: GestureOverride<number>
 }
 
+function getMidpoint([first, second]: Point[]): Point {
+  'worklet'
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 }
+}
+
 /** Pans and zooms on the UI thread, without a React render. */
 export function useCanvasGesture(
   viewport: Viewport,
@@ -48,6 +53,7 @@ export function useCanvasGesture(
   { onTap, dragOverride, pinchOverride }: CanvasGestureHandlers
 ): ComposedGesture {
   const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 })
+  const focalPoint = useSharedValue<Point>({ x: 0, y: 0 })
   const isDragOverridden = useSharedValue(false)
   const isPinchOverridden = useSharedValue(false)
 
@@ -108,22 +114,28 @@ export function useCanvasGesture(
     })
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => {
+    // Decided at touch-down, before the same two fingers can start a pan.
+    .onTouchesDown(({ allTouches }) => {
       'worklet'
-      if (!pinchOverride) return
-      const touch = createTouch({ x: focalX, y: focalY })
-      isPinchOverridden.set(pinchOverride.onStart(touch))
+      if (allTouches.length !== 2) return
+      focalPoint.set(getMidpoint(allTouches))
+      const touch = createTouch(focalPoint.get())
+      isPinchOverridden.set(pinchOverride?.onStart(touch) ?? false)
     })
-    .onChange(({ focalX, focalY, scale, scaleChange }) => {
+    .onTouchesMove(({ allTouches }) => {
+      'worklet'
+      if (allTouches.length > 1) focalPoint.set(getMidpoint(allTouches))
+    })
+    .onChange(({ scale, scaleChange }) => {
       'worklet'
       if (isPinchOverridden.get()) {
         pinchOverride?.onUpdate(scale)
       } else {
-        const focalPoint = { x: focalX, y: focalY }
-        zoom.set(applyPinch(viewport, zoom.get(), focalPoint, scaleChange))
+        const center = focalPoint.get()
+        zoom.set(applyPinch(viewport, zoom.get(), center, scaleChange))
       }
     })
-    .onEnd((_event, isCompleted) => {
+    .onFinalize((_event, isCompleted) => {
       'worklet'
       if (isPinchOverridden.get()) pinchOverride?.onEnd(isCompleted)
       isPinchOverridden.set(false)
