@@ -19,12 +19,12 @@ export function createListedProblem(summary: ProblemSummary): ListedProblem {
   const foldedName = foldText(summary.name)
   const initial = /^\p{L}/u.exec(foldedName)?.[0] ?? NON_LETTER_INITIAL
   return {
-    ...summary,
     foldedName,
     initial,
-    nameSortKey: initial + createSortKey(foldedName),
+    nameSortKey: createSortKey(initial + foldedName),
     createdDate: getLocalDate(summary.createdAt),
     tagIds: summary.joinedTagIds?.split(',') ?? [],
-    ruleKinds: summary.joinedRuleKinds?.split(',') ?? []
+    ruleKinds: summary.joinedRuleKinds?.split(',') ?? [],
+    ...summary
   }
 }
