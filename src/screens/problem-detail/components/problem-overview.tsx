@@ -17,6 +17,9 @@ import { groupHoldsByRole } from '@/lib/grading/holds-by-role'
 import { getMoveCount } from '@/lib/grading/move-order'
 import { t } from '@/lib/i18n'
 
+/** The header of a phone truncates a longer name. */
+const MAX_HEADER_NAME_LENGTH = 22
+
 /** The legend at a glance. Screen readers get the full one, further down. */
 function MarkerKey(): ReactElement {
   return (
@@ -76,6 +79,11 @@ export function ProblemOverview({
   return (
     <View className="gap-2.5">
       <MarkerKey />
+      {problem.name.length > MAX_HEADER_NAME_LENGTH && (
+        <Text className="px-1 text-base font-semibold text-foreground">
+          {problem.name}
+        </Text>
+      )}
       <View className="flex-row items-center gap-2.5 pl-1">
         <Text
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

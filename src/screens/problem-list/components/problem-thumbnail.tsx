@@ -4,8 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg'
 
 import {
   MARKER_STYLES,
-  type MarkerStyle,
-  WALL_COLORS
+  type MarkerStyle
 } from '@/components/wall-canvas/wall-style'
 import { WallImage } from '@/components/wall-image'
 import type { ProblemMarker } from '@/data/client/queries/problem-summaries'
@@ -13,7 +12,9 @@ import type { WallPhoto } from '@/data/shared/wall'
 import { getThumbnailImageRect } from '@/lib/problem-list/thumbnail-crop'
 
 const VIEW_SIZE = { width: 64, height: 76 }
-const PADDING_PT = 6
+const PADDING_PT = 7
+/** Darker than the canvas: at this size, coloured holds would pass for markers. */
+const DIMMING_COLOR = 'rgba(0, 0, 0, 0.66)'
 const MARKER_RADIUS_PT = 2.8
 /** A fraction of the marker radius. */
 const MARKER_STROKE_WIDTH = 0.55
@@ -63,7 +64,7 @@ export function ProblemThumbnail({
         <WallImage photo={photo} resolution="thumbnail" />
       </View>
       <Svg {...VIEW_SIZE} fill="none" style={StyleSheet.absoluteFill}>
-        <Rect {...VIEW_SIZE} fill={WALL_COLORS.dimming} />
+        <Rect {...VIEW_SIZE} fill={DIMMING_COLOR} />
         {markers.map((marker, index) => (
           <Path
             // An index key lets a recycled row reuse its native views.
