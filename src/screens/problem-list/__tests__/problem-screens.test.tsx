@@ -23,6 +23,9 @@ import {
   pressText
 } from './problem-screens'
 
+// With real timers, a toast's animation would update React outside act().
+jest.useFakeTimers()
+
 function insertProblemWithDeletedHold(store: DataStore) {
   insertTestProblem(store, {
     name: 'Broken',
