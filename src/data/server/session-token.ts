@@ -14,6 +14,20 @@ export interface SessionClaims {
   userId: string
 }
 
+const keysBySecret = new Map<string, Promise<CryptoKey>>()
+
+/** jose would import a raw secret again for every request. */
+function getVerificationKey(secret: string): Promise<CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' }
+  const key =
+    keysBySecret.get(secret) ??
+    crypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, [
+      'verify'
+    ])
+  keysBySecret.set(secret, key)
+  return key
+}
+
 export function signSessionToken(
   { sessionId, userId }: SessionClaims,
   secret: string,
@@ -37,8 +51,9 @@ export async function verifyBearerToken(
 ): Promise<SessionClaims | null> {
   const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1]
   if (!token) return null
+  const key = await getVerificationKey(secret)
   try {
-    const { payload } = await jwtVerify(token, Buffer.from(secret), {
+    const { payload } = await jwtVerify(token, key, {
       algorithms: [ALGORITHM],
       issuer: TOKEN_ISSUER,
       audience: TOKEN_AUDIENCE,

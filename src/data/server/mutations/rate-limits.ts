@@ -16,7 +16,6 @@ const RATE_LIMITS = {
   signInAttemptsPerEmail: { maxCount: 30, windowMinutes: 15 },
   uploadsPerAddress: { maxCount: 120, windowMinutes: 60 },
   uploadsPerUser: { maxCount: 40, windowMinutes: 60 },
-  lookupsPerAddress: { maxCount: 300, windowMinutes: 10 },
   lookupsPerUser: { maxCount: 60, windowMinutes: 10 },
   purchaseChecksPerAddress: { maxCount: 60, windowMinutes: 10 }
 } as const

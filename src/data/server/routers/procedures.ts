@@ -21,7 +21,11 @@ export async function authenticateRequest({
   throw new ORPCError('UNAUTHORIZED')
 }
 
-export const publicApi = implement(apiContract).$context<RequestContext>()
+// NaN turns off output validation, which would traverse every hold at each
+// look-up. Walls are validated on upload, and the client validates responses.
+export const publicApi = implement(apiContract, {
+  initialOutputValidationIndex: Number.NaN
+}).$context<RequestContext>()
 
 export const authenticatedApi = publicApi.use(async ({ context, next }) =>
   next({ context: await authenticateRequest(context) })

@@ -8,10 +8,7 @@ import { parseWallUpload } from '../wall-upload'
 
 /** For every procedure whose response reveals whether a share code exists. */
 const lookupApi = authenticatedApi.walls.use(async ({ context, next }) => {
-  await consumeRateLimits(context, [
-    ['lookupsPerUser', context.userId],
-    ['lookupsPerAddress', context.clientAddress]
-  ])
+  await consumeRateLimits(context, [['lookupsPerUser', context.userId]])
   return next()
 })
 
