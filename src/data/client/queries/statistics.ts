@@ -38,19 +38,15 @@ function hasAscent(database: Database, filter?: SQL): SQL {
   )
 }
 
-/** Filters problemHolds to the problems that were saved in the range, or have any ascent in it. */
+/** A problem is in the range when it was saved in it, or has any ascent in it. */
 function isProblemInRange(
   database: Database,
   startDate: StartDate
 ): SQL | undefined {
   if (!startDate) return undefined
-  const isInRange = or(
+  return or(
     gte(problems.createdAt, parseLocalDate(startDate).getTime()),
     hasAscent(database, gte(ascents.date, startDate))
-  )
-  return inArray(
-    problemHolds.problemId,
-    database.select({ id: problems.id }).from(problems).where(isInRange)
   )
 }
 
@@ -89,19 +85,24 @@ export function countProblemsByHold(
   wallId: string,
   startDate: StartDate
 ): HoldUsage[] {
-  const isInRange = isProblemInRange(database, startDate)
-  // Filtering by hold reads the holdId index in order, which avoids a sort.
-  const isOnWall = inArray(
-    problemHolds.holdId,
-    database
-      .select({ id: holds.id })
-      .from(holds)
-      .where(eq(holds.wallId, wallId))
-  )
+  const problemIds = database
+    .select({ id: problems.id })
+    .from(problems)
+    .where(
+      and(eq(problems.wallId, wallId), isProblemInRange(database, startDate))
+    )
+  const holdIds = database
+    .select({ id: holds.id })
+    .from(holds)
+    .where(eq(holds.wallId, wallId))
+  // All time needs only the holdId index, which is already in group order.
+  const filter = startDate
+    ? inArray(problemHolds.problemId, problemIds)
+    : inArray(problemHolds.holdId, holdIds)
   return database
     .select({ holdId: problemHolds.holdId, problemCount: count() })
     .from(problemHolds)
-    .where(and(isOnWall, isInRange))
+    .where(filter)
     .groupBy(problemHolds.holdId)
     .all()
 }
