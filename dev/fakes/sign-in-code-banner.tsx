@@ -64,7 +64,9 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: (initialWindowMetrics?.insets.top ?? 0) + 4,
-    alignSelf: 'center',
+    // Leaves the header's buttons reachable.
+    left: 64,
+    right: 64,
     alignItems: 'center',
     paddingHorizontal: 16,
     paddingVertical: 8,

@@ -5,6 +5,8 @@ import { ApiError } from '@/services/api/api-error'
 
 const MAX_RETRY_COUNT = 1
 const RETRY_DELAY_MS = 500
+/** Above 0, because a pending mutation whose screen has closed is polled at this interval. */
+const MUTATION_GC_TIME_MS = 250
 
 /** A timeout is not retried, so that its message appears after one timeout. */
 function shouldRetry(failureCount: number, error: Error): boolean {
@@ -18,8 +20,6 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 const REQUEST_OPTIONS = {
   // The API client checks connectivity. A paused request would show a spinner indefinitely.
   networkMode: 'always',
-  // A cached response could show a share that has since been stopped.
-  gcTime: 0,
   retry: shouldRetry,
   retryDelay: RETRY_DELAY_MS
 } as const
@@ -33,6 +33,10 @@ export function createQueryClient(): QueryClient {
     return () => subscription.remove()
   })
   return new QueryClient({
-    defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS }
+    defaultOptions: {
+      // A cached response could show a share that has since been stopped.
+      queries: { ...REQUEST_OPTIONS, gcTime: 0 },
+      mutations: { ...REQUEST_OPTIONS, gcTime: MUTATION_GC_TIME_MS }
+    }
   })
 }

@@ -6,6 +6,7 @@ import { hasErrorKind } from '@/services/api/error-kind'
 import { useServices } from '@/services/services-context'
 
 interface ApiMutationOptions<Input, Result> {
+  /** `signal` aborts on cancelRequest, and when the component unmounts. */
   callApi(input: Input, signal: AbortSignal): Promise<Result>
   /** The mutation stays pending until a returned promise resolves. */
   onSuccess(result: Result, input: Input): unknown
@@ -24,7 +25,7 @@ export interface ApiMutation<Input = void> {
   clearError(): void
 }
 
-/** Runs one request at a time, and cancels it when the component unmounts. */
+/** Runs one request at a time. An error other than ApiError is also reported. */
 export function useApiMutation<Result, Input = void>({
   callApi,
   onSuccess,

@@ -48,7 +48,7 @@ export function useDeletionErrorHandler(): (error: Error) => void {
   const redirectToSignIn = useSignInRedirect()
   return error => {
     const { title, hint } = describeApiError(error)
+    showErrorToast(title, hint)
     if (hasErrorKind(error, 'unauthorized')) void redirectToSignIn()
-    else showErrorToast(title, hint)
   }
 }

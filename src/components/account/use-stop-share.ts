@@ -21,8 +21,8 @@ export function useStopShare(shareCode: string): ApiMutation {
   const runWrite = useGuardedWrite()
 
   return useApiMutation({
-    callApi: (_input, signal) =>
-      api.stopShare(shareCode, signal).catch(ignoreNotFound),
+    // Without the signal, the request completes after the user leaves the screen.
+    callApi: () => api.stopShare(shareCode).catch(ignoreNotFound),
     onSuccess: () => {
       showSuccessToast(t('sharing.stop.done'))
       runWrite(() => store.runMutation(clearShareCodes, [shareCode]))

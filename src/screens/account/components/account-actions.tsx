@@ -37,9 +37,9 @@ export function AccountActions({ email }: { email: string }): ReactElement {
     onError: handleError
   })
   const deletion = useApiMutation({
-    callApi: async (_input, signal) => {
-      const shares = await api.listShares(signal)
-      await api.deleteAccount(signal)
+    callApi: async () => {
+      const shares = await api.listShares()
+      await api.deleteAccount()
       return shares.map(share => share.shareCode)
     },
     onSuccess: shareCodes => {

@@ -53,8 +53,9 @@ export function ReportSheet({
   } = useController({ control, name: 'reason' })
 
   const submission = useApiMutation({
-    callApi: (report: WallReport, signal) =>
-      callAuthenticated(() => api.reportWall(shareCode, report, signal)),
+    // Without the signal, the request completes after the user leaves the screen.
+    callApi: (report: WallReport) =>
+      callAuthenticated(() => api.reportWall(shareCode, report)),
     onSuccess: () => {
       reset()
       showSuccessToast(t('sharing.report.done'), t('sharing.report.doneHint'))
