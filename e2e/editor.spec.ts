@@ -3,7 +3,11 @@ import { createProblemHolds } from '@/test/factories'
 import { insertTestProblem } from '@/test/store'
 
 import type { AppDriver } from './support/app-driver'
-import { getRoleCount, readProblems } from './support/editor-steps'
+import {
+  getRoleCount,
+  openNewProblem,
+  readProblems
+} from './support/editor-steps'
 import {
   createExampleLine,
   findExampleHold,
@@ -13,12 +17,6 @@ import { expect, test } from './support/fixtures'
 
 const lowHold = findExampleHold(0.25, 0.6)
 const highHold = findExampleHold(0.25, 0.3)
-
-async function openNewProblem(app: AppDriver) {
-  await app.launchApp({ seedDatabase: insertExampleWall })
-  await app.openWall()
-  await app.tapButton('New problem')
-}
 
 async function openSavedProblem(app: AppDriver) {
   await app.launchApp({
@@ -93,7 +91,6 @@ test('a tap on the zoomed and panned wall selects the hold under the finger', as
 
 test('the fit button undoes a pinch', async ({ app }) => {
   await openNewProblem(app)
-  await app.getButton('Undo').waitFor()
   const fittedRect = await app.canvas.getPhotoRect()
   await app.canvas.pinchAtPoint(lowHold, 3)
 

@@ -155,7 +155,6 @@ test('the list keeps its position until the order changes', async ({
       insertLargeDataset(store, { problemCount: 60 })
     }
   })
-  await page.addStyleTag({ path: 'dev/browser/covered-screens.css' })
   const list = page.getByTestId('problem-list')
   await list.evaluate(element => (element.scrollTop = 2000))
   const row = app.getButton(/^\w+ \w+ 40 /)

@@ -1,9 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants'
-import { sql } from 'drizzle-orm'
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { randomUUID } from 'node:crypto'
 
 import type { DataStore } from '@/data/client/data-store'
+import { insertJsonRows } from '@/data/client/mutations/insert-json-rows'
 import { listHolds } from '@/data/client/queries/holds'
 import * as tables from '@/data/client/schema'
 import { type Ascent, ASCENT_RESULTS } from '@/data/shared/ascent'
@@ -23,7 +22,6 @@ import {
   pickItem,
   type Random
 } from '@/lib/random/seeded-random'
-import type { Database } from '@/services/database'
 
 const ASCENTS_PER_PROBLEM = 10
 const PROBLEMS_PER_DAY = 2
@@ -114,20 +112,6 @@ export function createLargeDataset(
   return { problems, ascents }
 }
 
-/** Passes all rows as one JSON parameter, because Drizzle takes seconds to bind 100,000. */
-function insertJsonRows<Table extends SQLiteTable>(
-  database: Database,
-  table: Table,
-  rows: Table['$inferInsert'][]
-): void {
-  const columnNames = Object.keys(rows[0])
-  const columns = sql.raw(columnNames.join())
-  const values = sql.raw(columnNames.map(name => `value ->> '${name}'`).join())
-  database.run(
-    sql`insert into ${table} (${columns}) select ${values} from json_each(${JSON.stringify(rows)})`
-  )
-}
-
 /** Adds createLargeDataset's rows to an existing wall of at least ten holds. */
 export function insertLargeDataset(
   store: DataStore,
@@ -135,7 +119,10 @@ export function insertLargeDataset(
 ): void {
   const holds = store.runQuery(listHolds, options.wallId ?? 'wall-1')
   const { problems, ascents } = createLargeDataset(holds, options)
-  const problemRows = problems.map(({ holds, rules, tagIds, ...row }) => row)
+  const problemRows = problems.map(({ holds, rules, tagIds, ...row }) => ({
+    ...row,
+    dirty: false
+  }))
   const holdRows = problems.flatMap(problem =>
     problem.holds.map(hold => ({ ...hold, problemId: problem.id }))
   )

@@ -15,6 +15,14 @@ import {
 } from './memory-storage'
 import { createSqlJsClient, createTestClock, createTestStore } from './store'
 
+export const offlineEntitlements: Services['entitlements'] = {
+  purchasePro: async () => 'offline',
+  restore: async () => 'offline',
+  isPro: async () => null,
+  getProPrice: async () => null,
+  subscribe: () => () => {}
+}
+
 interface RenderOptions {
   seedDatabase?: (store: DataStore) => unknown
   services?: Partial<Services>
@@ -49,13 +57,7 @@ export async function renderApp(
       secureStorage,
       networkStatus
     }),
-    entitlements: {
-      purchasePro: async () => 'offline',
-      restore: async () => 'offline',
-      isPro: async () => null,
-      getProPrice: async () => null,
-      subscribe: () => () => {}
-    },
+    entitlements: offlineEntitlements,
     crashReporter: { reportError: jest.fn(), addBreadcrumb: jest.fn() },
     clock: createTestClock(),
     scheduler: timerScheduler,

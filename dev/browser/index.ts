@@ -1,3 +1,4 @@
+import './covered-screens.css'
 import './preview.css'
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web'

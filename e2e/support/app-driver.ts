@@ -127,9 +127,7 @@ export class AppDriver {
     await this.page.waitForFunction(() => 'flushFiles' in window)
   }
 
-  private async writeSettings(
-    settings: Record<string, unknown>
-  ): Promise<void> {
+  async writeSettings(settings: Record<string, unknown>): Promise<void> {
     await this.page.evaluate(entries => {
       for (const [key, value] of entries) {
         // MMKV's browser implementation prefixes each key with the instance id.

@@ -16,6 +16,16 @@ export async function openGenerateScreen(
   await app.page.getByRole('slider', { name: 'Grade' }).waitFor()
 }
 
+export async function openNewProblem(
+  app: AppDriver,
+  options: LaunchOptions = {}
+): Promise<void> {
+  await app.launchApp({ seedDatabase: insertExampleWall, ...options })
+  await app.openWall()
+  await app.tapButton('New problem')
+  await app.getButton('Undo').waitFor()
+}
+
 /** Returns a segment of the editor's role bar, such as "Start 1". */
 export function getRoleCount(app: AppDriver, name: string | RegExp): Locator {
   return app.page.getByRole('radio', { name, exact: true })

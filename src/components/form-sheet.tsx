@@ -32,6 +32,8 @@ interface FormSheetProps {
   onDidClose?: () => void
   /** With false, only the close button closes the sheet, so a stray swipe loses no text. */
   isDismissible?: boolean
+  /** Stays visible while the content scrolls. */
+  footer?: ReactElement
   /** Mounted each time the sheet opens, so a form inside starts from its defaults. */
   children: ReactNode
 }
@@ -42,6 +44,7 @@ function PresentedSheet({
   onClose,
   onDidClose,
   isDismissible = true,
+  footer,
   children
 }: FormSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetRef>(null)
@@ -65,6 +68,13 @@ function PresentedSheet({
       ref={sheetRef}
       scrollableRef={scrollRef}
       header={header}
+      footer={
+        footer && (
+          <BottomSheet.Footer isSticky className="pt-2">
+            {footer}
+          </BottomSheet.Footer>
+        )
+      }
       dismissible={isDismissible}
       initialDetentIndex={0}
       style={SHRINK_STYLE}

@@ -13,6 +13,7 @@ export function createCopyName(name: string, existingNames: string[]): string {
     const prefix = baseName
       .slice(0, MAX_NAME_LENGTH - suffix.length)
       .replace(TRAILING_SURROGATE_PATTERN, '')
+      .trimEnd()
     if (!usedNames.has(prefix + suffix)) return prefix + suffix
   }
 }

@@ -67,6 +67,12 @@ export function FilterButton({
         title={t('problemList.filters.title')}
         onClose={() => setIsOpen(false)}
         onDidClose={openRequestedFeature}
+        footer={
+          <ActionButton
+            label={t('problemList.filters.apply', { count: matchCount })}
+            onPress={() => setIsOpen(false)}
+          />
+        }
       >
         <BasicFilters {...controls} />
         <ListSection>
@@ -93,10 +99,6 @@ export function FilterButton({
           )}
         </ListSection>
         {isPro && <ProFilters {...controls} />}
-        <ActionButton
-          label={t('problemList.filters.apply', { count: matchCount })}
-          onPress={() => setIsOpen(false)}
-        />
       </FormSheet>
     </>
   )
