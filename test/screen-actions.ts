@@ -8,7 +8,7 @@ notifyManager.setScheduler(queueMicrotask)
 export async function pressButton(name: string | RegExp): Promise<void> {
   // A dialog's button follows the screen's button of the same name.
   const buttons = await screen.findAllByRole('button', { name })
-  await act(async () => fireEvent.press(buttons[buttons.length - 1]))
+  await act(async () => void fireEvent.press(buttons[buttons.length - 1]))
 }
 
 export async function pressText(text: string | RegExp): Promise<void> {
