@@ -6,7 +6,21 @@ const port = Number(process.env.E2E_PORT ?? 8790)
 const serveCommand = `sirv dev/dist --single --quiet --port ${port}`
 
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    {
+      name: 'benchmark',
+      testDir: 'bench',
+      testMatch: 'ui.ts',
+      timeout: 600_000
+    },
+    {
+      name: 'screenshots',
+      testDir: 'scripts',
+      testMatch: 'render-screenshots.ts',
+      use: { deviceScaleFactor: 2 }
+    }
+  ],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,

@@ -3,19 +3,19 @@ import { createTag } from '@/data/client/mutations/tags'
 import { listTags } from '@/data/client/queries/tags'
 import { insertTestProblem } from '@/test/store'
 
-import type { AppDriver } from './support/app-driver'
+import type { AppDriver } from '../support/app-driver'
 import {
   createExampleLine,
   findExampleHold,
   insertExampleWall
-} from './support/example-wall'
-import { expect, test } from './support/fixtures'
+} from '../support/example-wall'
+import { expect, test } from '../support/fixtures'
 import {
   applyFilter,
   expectProblemNames,
   getChip,
   launchProblemList
-} from './support/problem-list-steps'
+} from '../support/problem-list-steps'
 
 function seedDatabase(store: DataStore) {
   insertExampleWall(store)

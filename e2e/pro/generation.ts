@@ -1,9 +1,9 @@
 import { listHolds } from '@/data/client/queries/holds'
 
-import type { AppDriver } from './support/app-driver'
-import { openGenerateScreen, readProblems } from './support/editor-steps'
-import { findExampleHold } from './support/example-wall'
-import { expect, test } from './support/fixtures'
+import type { AppDriver } from '../support/app-driver'
+import { openGenerateScreen, readProblems } from '../support/editor-steps'
+import { findExampleHold } from '../support/example-wall'
+import { expect, test } from '../support/fixtures'
 
 async function openRules(app: AppDriver) {
   await openGenerateScreen(app, { isPro: true })

@@ -1,13 +1,13 @@
 import { listTags } from '@/data/client/queries/tags'
 
-import type { AppDriver } from './support/app-driver'
+import type { AppDriver } from '../support/app-driver'
 import {
   openGenerateScreen,
   openNewProblem,
   readProblems
-} from './support/editor-steps'
-import { findExampleHold } from './support/example-wall'
-import { expect, test } from './support/fixtures'
+} from '../support/editor-steps'
+import { findExampleHold } from '../support/example-wall'
+import { expect, test } from '../support/fixtures'
 
 async function openUpsell(app: AppDriver) {
   await openGenerateScreen(app)

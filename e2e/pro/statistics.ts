@@ -7,9 +7,9 @@ import { HEAT_SCALE } from '@/lib/statistics/heat-map'
 import { createProblemHolds } from '@/test/factories'
 import { insertTestAscent, insertTestProblem } from '@/test/store'
 
-import type { AppDriver } from './support/app-driver'
-import { findExampleHold, insertExampleWall } from './support/example-wall'
-import { expect, test } from './support/fixtures'
+import type { AppDriver } from '../support/app-driver'
+import { findExampleHold, insertExampleWall } from '../support/example-wall'
+import { expect, test } from '../support/fixtures'
 
 const START_HOLD = findExampleHold(0.5, 0.7)
 

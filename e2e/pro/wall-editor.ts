@@ -4,13 +4,13 @@ import { createSurfaceProjection } from '@/lib/geometry/wall-surface'
 import { createHoldGrid } from '@/test/factories'
 import { insertTestProblem, insertTestWall } from '@/test/store'
 
-import type { AppDriver } from './support/app-driver'
-import { expect, test } from './support/fixtures'
+import type { AppDriver } from '../support/app-driver'
+import { expect, test } from '../support/fixtures'
 import {
   choosePhoto,
   countPhotoFiles,
   readStoredWall
-} from './support/wall-wizard'
+} from '../support/wall-wizard'
 
 const [BOTTOM_LEFT_HOLD] = createHoldGrid()
 const START_HOLD = { x: 0.5, y: 0.7 }

@@ -1,0 +1,5 @@
+import './pro/purchase'
+import './pro/generation'
+import './pro/statistics'
+import './pro/wall-editor'
+import './pro/filters'
