@@ -3,7 +3,12 @@ import { Text, View } from 'react-native'
 
 import { FOOT_RULES, type FootRule, type GenRule } from '@/data/shared/gen-rule'
 import { t } from '@/lib/i18n'
-import { getFootRule, removeRules, setRule } from '@/lib/problem/rules'
+import {
+  DEFAULT_FOOT_RULE,
+  getFootRule,
+  removeRules,
+  setRule
+} from '@/lib/problem/rules'
 
 import { ChoiceChip } from '../choice-chip'
 import { FieldHeading } from '../form/field-heading'
@@ -21,7 +26,7 @@ export function FootRulePicker({
 
   function selectFootRule(footRule: FootRule): void {
     onChange(
-      footRule === 'marked'
+      footRule === DEFAULT_FOOT_RULE
         ? removeRules(rules, 'footRule')
         : setRule(rules, { kind: 'footRule', payload: { footRule } })
     )

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { FOOT_RULES, type FootRule, GEN_RULE_KINDS } from './gen-rule'
+import { FOOT_RULES, GEN_RULE_KINDS } from './gen-rule'
 import { MAX_GRADE, MIN_GRADE } from './limits'
 import { gradeSchema, type Problem, PROBLEM_SOURCES } from './problem'
 
@@ -40,6 +40,11 @@ export const problemFiltersSchema = z.object({
 /** A problem must match every value. */
 export type ProblemFilters = z.infer<typeof problemFiltersSchema>
 
+export type ProFilterValues = Pick<
+  ProblemFilters,
+  'tagIds' | 'footRule' | 'ruleKinds' | 'holdIds'
+>
+
 export const EMPTY_FILTERS: ProblemFilters = {
   gradeRange: [MIN_GRADE, MAX_GRADE],
   status: null,
@@ -57,8 +62,4 @@ export interface ProblemSummary extends Pick<
 > {
   ascentCount: number
   sendCount: number
-  footRule: FootRule | null
-  /** Comma-separated, or null when the problem has none. */
-  joinedTagIds: string | null
-  joinedRuleKinds: string | null
 }

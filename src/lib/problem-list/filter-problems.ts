@@ -3,12 +3,9 @@ import {
   type ProblemFilters,
   type StatusFilter
 } from '@/data/shared/problem-list'
-import { getFootRule } from '@/lib/problem/rules'
 import { foldText } from '@/lib/text/collation'
 
 import type { ListedProblem } from './listed-problem'
-
-const DEFAULT_FOOT_RULE = getFootRule([])
 
 const STATUS_PREDICATES: Record<
   StatusFilter,
@@ -20,29 +17,20 @@ const STATUS_PREDICATES: Record<
   project: problem => problem.ascentCount > 0 && problem.sendCount === 0
 }
 
-function containsAll(values: string[], requiredValues: string[]): boolean {
-  return requiredValues.every(value => values.includes(value))
-}
-
-/** `holdMatchIds` are the ids of the problems that use all of `filters.holdIds`. */
+/** `proMatchIds` are the problems that match the Pro filters, or null when none is set. */
 export function filterProblems(
   problems: ListedProblem[],
-  filters: ProblemFilters,
-  holdMatchIds: string[]
+  { gradeRange: [minGrade, maxGrade], status, source }: ProblemFilters,
+  proMatchIds: string[] | null
 ): ListedProblem[] {
-  const { status, source, footRule } = filters
-  const holdMatches = filters.holdIds.length > 0 ? new Set(holdMatchIds) : null
-  const [minGrade, maxGrade] = filters.gradeRange
+  const proMatches = proMatchIds && new Set(proMatchIds)
   return problems.filter(
     problem =>
       problem.grade >= minGrade &&
       problem.grade <= maxGrade &&
       (!status || STATUS_PREDICATES[status](problem)) &&
       (!source || problem.source === source) &&
-      (!footRule || (problem.footRule ?? DEFAULT_FOOT_RULE) === footRule) &&
-      containsAll(problem.tagIds, filters.tagIds) &&
-      containsAll(problem.ruleKinds, filters.ruleKinds) &&
-      (!holdMatches || holdMatches.has(problem.id))
+      (!proMatches || proMatches.has(problem.id))
   )
 }
 

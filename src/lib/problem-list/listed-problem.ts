@@ -11,8 +11,6 @@ export interface ListedProblem extends ProblemSummary {
   initial: string
   nameSortKey: string
   createdDate: string
-  tagIds: string[]
-  ruleKinds: string[]
 }
 
 export function createListedProblem(summary: ProblemSummary): ListedProblem {
@@ -23,8 +21,6 @@ export function createListedProblem(summary: ProblemSummary): ListedProblem {
     initial,
     nameSortKey: createSortKey(initial + foldedName),
     createdDate: getLocalDate(summary.createdAt),
-    tagIds: summary.joinedTagIds?.split(',') ?? [],
-    ruleKinds: summary.joinedRuleKinds?.split(',') ?? [],
     ...summary
   }
 }

@@ -3,6 +3,9 @@ import type { FootRule, GenRule } from '@/data/shared/gen-rule'
 type RuleKind = GenRule['kind']
 type RuleOfKind<Kind extends RuleKind> = Extract<GenRule, { kind: Kind }>
 
+/** Applies to a problem without a footRule rule. */
+export const DEFAULT_FOOT_RULE: FootRule = 'marked'
+
 export function filterRules<Kind extends RuleKind>(
   rules: GenRule[],
   ...kinds: Kind[]
@@ -28,9 +31,8 @@ export function setRule(rules: GenRule[], rule: GenRule): GenRule[] {
   return [...removeRules(rules, rule.kind), rule]
 }
 
-/** A problem without a foot rule has marked feet. */
 export function getFootRule(rules: GenRule[]): FootRule {
-  return findRule(rules, 'footRule')?.payload.footRule ?? 'marked'
+  return findRule(rules, 'footRule')?.payload.footRule ?? DEFAULT_FOOT_RULE
 }
 
 /** Returns the hold that `rule` forces or excludes, or null for other kinds. */

@@ -1,3 +1,4 @@
+import { EMPTY_FILTERS, type ProFilterValues } from '@/data/shared/problem-list'
 import { createProblemHolds } from '@/test/factories'
 import {
   createTestStore,
@@ -9,9 +10,9 @@ import {
 import type { DataStore } from '../data-store'
 import { createTag } from '../mutations/tags'
 import {
-  listProblemIdsUsingHolds,
   listProblemMarkers,
-  listProblemSummaries
+  listProblemSummaries,
+  listProFilterMatchIds
 } from '../queries/problem-summaries'
 
 let store: DataStore
@@ -36,18 +37,6 @@ it('counts sends apart from project attempts', () => {
   ])
 })
 
-it('includes tags and rules', () => {
-  const tagId = store.runMutation(createTag, 'Crimpy')
-  insertTestProblem(store, {
-    tagIds: [tagId],
-    rules: [{ kind: 'footRule', payload: { footRule: 'none' } }]
-  })
-
-  expect(store.runQuery(listProblemSummaries, 'wall-1')).toMatchObject([
-    { joinedTagIds: tagId, joinedRuleKinds: 'footRule', footRule: 'none' }
-  ])
-})
-
 it('omits the problems of other walls', () => {
   insertTestProblem(store)
 
@@ -64,11 +53,64 @@ it('returns the markers of the requested problems only', () => {
   ])
 })
 
-it('finds the problems that use every given hold', () => {
-  const problemId = insertLine('a1', 'a9')
-  insertLine('a1', 'b9')
+describe('listProFilterMatchIds', () => {
+  const noFeetRule = {
+    kind: 'footRule',
+    payload: { footRule: 'none' }
+  } as const
 
-  expect(store.runQuery(listProblemIdsUsingHolds, 'a1', 'a9')).toEqual([
-    problemId
-  ])
+  function listMatchIds(overrides: Partial<ProFilterValues>) {
+    const filtersJson = JSON.stringify({ ...EMPTY_FILTERS, ...overrides })
+    return store.runQuery(listProFilterMatchIds, 'wall-1', filtersJson)
+  }
+
+  it('returns null without a Pro filter', () => {
+    expect(listMatchIds({})).toBeNull()
+  })
+
+  it('requires every hold', () => {
+    const problemId = insertLine('a1', 'a9')
+    insertLine('a1', 'b9')
+
+    expect(listMatchIds({ holdIds: ['a1', 'a9'] })).toEqual([problemId])
+  })
+
+  it('requires every tag', () => {
+    const tagIds = ['Crimpy', 'Dyno'].map(name =>
+      store.runMutation(createTag, name)
+    )
+    const problemId = insertTestProblem(store, { tagIds })
+    insertTestProblem(store, { tagIds: [tagIds[0]] })
+
+    expect(listMatchIds({ tagIds })).toEqual([problemId])
+  })
+
+  it('matches a kind of rule', () => {
+    const problemId = insertTestProblem(store, {
+      rules: [{ kind: 'footTypeOnly', payload: {} }]
+    })
+    insertTestProblem(store, { rules: [noFeetRule] })
+
+    expect(listMatchIds({ ruleKinds: ['footTypeOnly'] })).toEqual([problemId])
+  })
+
+  it('matches a foot rule by value', () => {
+    const problemId = insertTestProblem(store, { rules: [noFeetRule] })
+    insertTestProblem(store)
+
+    expect(listMatchIds({ footRule: 'none' })).toEqual([problemId])
+  })
+
+  it('matches a problem without a foot rule to marked feet', () => {
+    const problemId = insertTestProblem(store)
+    insertTestProblem(store, { rules: [noFeetRule] })
+
+    expect(listMatchIds({ footRule: 'marked' })).toEqual([problemId])
+  })
+
+  it('requires every kind of filter', () => {
+    insertLine('a1', 'a9')
+
+    expect(listMatchIds({ holdIds: ['a1'], footRule: 'none' })).toEqual([])
+  })
 })

@@ -1,11 +1,15 @@
-import { count, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, inArray, sql } from 'drizzle-orm'
 
 import type { HoldRole } from '@/data/shared/problem'
-import type { ProblemSummary } from '@/data/shared/problem-list'
+import type {
+  ProblemSummary,
+  ProFilterValues
+} from '@/data/shared/problem-list'
 import type { Point } from '@/data/shared/wall'
+import { DEFAULT_FOOT_RULE } from '@/lib/problem/rules'
 import type { Database } from '@/services/database'
 
-import { holds, problemHolds } from '../schema'
+import { holds, problemHolds, problems } from '../schema'
 
 export interface ProblemMarker extends Point {
   problemId: string
@@ -26,13 +30,7 @@ export function listProblemSummaries(
       (select count(*) from ascents
         where problemId = problems.id) as ascentCount,
       (select count(*) from ascents
-        where problemId = problems.id and result = 'sent') as sendCount,
-      (select payload ->> 'footRule' from genRules
-        where problemId = problems.id and kind = 'footRule') as footRule,
-      (select group_concat(tagId) from problemTags
-        where problemId = problems.id) as joinedTagIds,
-      (select group_concat(kind) from genRules
-        where problemId = problems.id) as joinedRuleKinds
+        where problemId = problems.id and result = 'sent') as sendCount
     from problems
     where wallId = ${wallId}
   `)
@@ -52,17 +50,41 @@ export function listProblemMarkers(
     .all()
 }
 
-/** Returns the problems that use every one of `holdIds`, and none without `holdIds`. */
-export function listProblemIdsUsingHolds(
+/**
+ * Returns the ids of the problems that match every Pro filter, or null when
+ * none is set. `filtersJson` is JSON, because a query's arguments are primitives.
+ */
+export function listProFilterMatchIds(
   database: Database,
-  ...holdIds: string[]
-): string[] {
+  wallId: string,
+  filtersJson: string
+): string[] | null {
+  const { holdIds, tagIds, ruleKinds, footRule }: ProFilterValues =
+    JSON.parse(filtersJson)
+  const conditions = [
+    ...holdIds.map(
+      id => sql`id in (select problemId from problemHolds where holdId = ${id})`
+    ),
+    ...tagIds.map(
+      id => sql`id in (select problemId from problemTags where tagId = ${id})`
+    ),
+    ...ruleKinds.map(
+      kind => sql`id in (select problemId from genRules where kind = ${kind})`
+    )
+  ]
+  if (footRule) {
+    conditions.push(sql`${footRule} = coalesce(
+      (select payload ->> 'footRule' from genRules
+        where problemId = problems.id and kind = 'footRule'),
+      ${DEFAULT_FOOT_RULE}
+    )`)
+  }
+  if (conditions.length === 0) return null
+
   return database
-    .select({ problemId: problemHolds.problemId })
-    .from(problemHolds)
-    .where(inArray(problemHolds.holdId, holdIds))
-    .groupBy(problemHolds.problemId)
-    .having(eq(count(), holdIds.length))
+    .select({ id: problems.id })
+    .from(problems)
+    .where(and(eq(problems.wallId, wallId), ...conditions))
     .all()
-    .map(row => row.problemId)
+    .map(row => row.id)
 }

@@ -40,28 +40,10 @@ describe('searchProblems', () => {
 
 describe('filterProblems', () => {
   const problems = createProblems(
-    {
-      name: 'Untried',
-      grade: 2,
-      source: 'generated',
-      joinedRuleKinds: 'forceHold,path'
-    },
-    {
-      name: 'Project',
-      grade: 5,
-      ascentCount: 2,
-      joinedTagIds: 'crimpy',
-      footRule: 'none'
-    },
-    {
-      name: 'Sent',
-      grade: 10,
-      ascentCount: 2,
-      sendCount: 1,
-      joinedTagIds: 'crimpy,dyno'
-    }
+    { name: 'Untried', grade: 2, source: 'generated' },
+    { name: 'Project', grade: 5, ascentCount: 2 },
+    { name: 'Sent', grade: 10, ascentCount: 2, sendCount: 1 }
   )
-  const holdMatchIds = [problems[0].id]
 
   it.each<[Partial<ProblemFilters>, string[]]>([
     [{}, ['Untried', 'Project', 'Sent']],
@@ -72,19 +54,19 @@ describe('filterProblems', () => {
     [{ status: 'sent' }, ['Sent']],
     [{ status: 'project' }, ['Project']],
     [{ source: 'generated' }, ['Untried']],
-    [{ tagIds: ['crimpy'] }, ['Project', 'Sent']],
-    [{ tagIds: ['crimpy', 'dyno'] }, ['Sent']],
-    [{ footRule: 'none' }, ['Project']],
-    [{ footRule: 'marked' }, ['Untried', 'Sent']],
-    [{ ruleKinds: ['path'] }, ['Untried']],
-    [{ holdIds: ['a1'] }, ['Untried']],
     [{ status: 'logged', gradeRange: [0, 5] }, ['Project']]
   ])('matches %j to %j', (overrides, expectedNames) => {
     const filters = { ...EMPTY_FILTERS, ...overrides }
 
-    expect(listNames(filterProblems(problems, filters, holdMatchIds))).toEqual(
+    expect(listNames(filterProblems(problems, filters, null))).toEqual(
       expectedNames
     )
+  })
+
+  it('keeps only proMatchIds', () => {
+    const matches = filterProblems(problems, EMPTY_FILTERS, [problems[0].id])
+
+    expect(listNames(matches)).toEqual(['Untried'])
   })
 })
 

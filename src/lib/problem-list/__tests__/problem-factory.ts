@@ -13,9 +13,6 @@ export function createProblems(...overridesList: Partial<ProblemSummary>[]) {
       createdAt: index,
       ascentCount: 0,
       sendCount: 0,
-      footRule: null,
-      joinedTagIds: null,
-      joinedRuleKinds: null,
       ...overrides
     })
   )

@@ -6,7 +6,7 @@ import { StatusView } from '@/components/status-view'
 import { MAX_CONTROL_FONT_SCALE } from '@/components/text-scale'
 import { useFormatters } from '@/components/use-formatters'
 import { useDatabaseQuery } from '@/data/client/data-store-context'
-import { listProblemIdsUsingHolds } from '@/data/client/queries/problem-summaries'
+import { listProFilterMatchIds } from '@/data/client/queries/problem-summaries'
 import { listTags } from '@/data/client/queries/tags'
 import type { WallData } from '@/data/client/use-wall'
 import { EMPTY_FILTERS } from '@/data/shared/problem-list'
@@ -44,12 +44,14 @@ export function ProblemBrowser({
   const { filters, updateFilters } = controls
   const activeFilters = listActiveFilters(filters, tags, formatGrade)
   const hasActiveFilters = activeFilters.length > 0
-  const holdMatchIds = useDatabaseQuery(
-    listProblemIdsUsingHolds,
-    ...filters.holdIds
+  const { holdIds, tagIds, ruleKinds, footRule } = filters
+  const proMatchIds = useDatabaseQuery(
+    listProFilterMatchIds,
+    wallData.wall.id,
+    JSON.stringify({ holdIds, tagIds, ruleKinds, footRule })
   )
   const matches = searchProblems(
-    filterProblems(problems, filters, holdMatchIds),
+    filterProblems(problems, filters, proMatchIds),
     searchText
   )
 
