@@ -3,8 +3,9 @@ import type { FailureCause } from '@/lib/generation/failure-cause'
 import type { GenerationFailure } from '@/lib/generation/generate-problem'
 import { t } from '@/lib/i18n'
 import { filterRules } from '@/lib/problem/rules'
+import { formatRange } from '@/lib/text/format-range'
 
-import { describeRules, formatDifficultyRange } from './describe-rules'
+import { describeRules } from './describe-rules'
 import type { Formatters } from '../use-formatters'
 
 function describeCause(
@@ -33,7 +34,7 @@ function describeCause(
     case 'FORCED_HOLD_OUTSIDE_DIFFICULTY':
       return t(`generate.causes.${cause.code}`, {
         difficulty: cause.difficulty,
-        range: formatDifficultyRange(cause)
+        range: formatRange(cause.min, cause.max)
       })
     case 'TOO_FEW_HOLDS':
     case 'TOO_FEW_FOOT_HOLDS':
@@ -43,7 +44,7 @@ function describeCause(
   }
 }
 
-/** Returns the cause in a climber's words, followed by the rules that lead to it. */
+/** Returns the message for `cause`, followed by the labels of the conflicting rules. */
 export function describeFailure(
   { cause, conflictingRuleKinds }: GenerationFailure,
   rules: GenRule[],

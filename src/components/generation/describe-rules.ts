@@ -1,22 +1,13 @@
 import { GEN_RULE_KINDS, type GenRule } from '@/data/shared/gen-rule'
 import { t } from '@/lib/i18n'
 import { filterRules } from '@/lib/problem/rules'
+import { formatRange } from '@/lib/text/format-range'
 
 import type { Formatters } from '../use-formatters'
 
 interface RuleDescription {
   kind: GenRule['kind']
   label: string
-}
-
-export function formatDifficultyRange({
-  min,
-  max
-}: {
-  min: number
-  max: number
-}): string {
-  return min === max ? String(min) : `${min}–${max}`
 }
 
 function getRuleLabel(
@@ -39,7 +30,7 @@ function getRuleLabel(
       return t(`common.footRules.${rule.payload.footRule}`)
     case 'handDifficulty':
       return t('rules.chips.handDifficulty', {
-        range: formatDifficultyRange(rule.payload)
+        range: formatRange(rule.payload.min, rule.payload.max)
       })
     case 'footCount':
       return t('rules.chips.footCount', { count: rule.payload.count })

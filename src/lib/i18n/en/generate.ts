@@ -1,8 +1,8 @@
 export const generate = {
   title: 'Generate',
   grade: 'Grade',
-  gradeRange: 'This wall gives about {{min}}–{{max}}',
-  noGradeRange: 'No problem of this length fits',
+  gradeRange: 'This wall gives about {{range}}',
+  noGradeRange: 'No grade fits these settings',
   length: 'Length',
   lengths: { short: 'Short', medium: 'Medium', long: 'Long' },
   moveRange: '{{min}}–{{max}} moves',

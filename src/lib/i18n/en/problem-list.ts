@@ -38,7 +38,6 @@ export const problemList = {
     apply_other: 'Show {{count}} problems',
     grade: 'Grade',
     anyGrade: 'Any',
-    gradeRange: '{{min}}–{{max}}',
     status: 'Progress',
     statuses: {
       logged: 'Logged',

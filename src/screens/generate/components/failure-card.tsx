@@ -17,7 +17,7 @@ interface FailureCardProps {
   onTrySettings: (settings: GenerationSettings) => void
 }
 
-/** Lies over the bottom of the wall, so that the controls stay where they are. */
+/** Overlays the canvas, so that a failure does not move the controls. */
 export function FailureCard({
   failure,
   rules,

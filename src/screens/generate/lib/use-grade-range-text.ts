@@ -15,17 +15,20 @@ import { estimateGradeRange } from '@/lib/generation/grade-range'
 import type { Range } from '@/lib/generation/range'
 import { t } from '@/lib/i18n'
 import { runInSlices } from '@/lib/scheduling/sliced-task'
+import { formatRange } from '@/lib/text/format-range'
 import { useServices } from '@/services/services-context'
 
 function describeRange(range: Range | null, scale: GradeScale): string {
   if (!range) return t('generate.noGradeRange')
   return t('generate.gradeRange', {
-    min: formatGrade(range.min, scale),
-    max: formatGrade(range.max, scale)
+    range: formatRange(
+      formatGrade(range.min, scale),
+      formatGrade(range.max, scale)
+    )
   })
 }
 
-/** Says roughly which grades the wall can produce. Empty until the first estimate ends. */
+/** Returns the caption for the wall's estimated grade range, or '' until the first estimate ends. */
 export function useGradeRangeText(
   { wall, layout }: WallData,
   { length, rules }: GenerationInputs

@@ -5,7 +5,6 @@ import { Text, View } from 'react-native'
 import { FieldHeading } from '@/components/form/field-heading'
 import { SegmentedControl } from '@/components/form/segmented-control'
 import { ValueSlider } from '@/components/form/value-slider'
-import { formatDifficultyRange } from '@/components/generation/describe-rules'
 import {
   FootRulePicker,
   type RulesFieldProps
@@ -18,6 +17,7 @@ import {
 } from '@/data/shared/limits'
 import { t } from '@/lib/i18n'
 import { findRule, removeRules, setRule } from '@/lib/problem/rules'
+import { formatRange } from '@/lib/text/format-range'
 
 /** The move slider counts steps of 5 cm. */
 const STEPS_PER_METRE = 20
@@ -102,7 +102,7 @@ function HandDifficultyField({
     <View>
       <FieldHeading
         label={t('rules.limits.handDifficulty')}
-        value={formatDifficultyRange(range)}
+        value={formatRange(range.min, range.max)}
       />
       <ValueSlider
         accessibilityLabel={t('rules.limits.handDifficulty')}

@@ -4,6 +4,7 @@ import { EMPTY_FILTERS, type ProblemFilters } from '@/data/shared/problem-list'
 import type { Tag } from '@/data/shared/tag'
 import { toggleItem } from '@/lib/collections/toggle-item'
 import { t } from '@/lib/i18n'
+import { formatRange } from '@/lib/text/format-range'
 
 export interface ActiveFilter {
   key: string
@@ -18,11 +19,7 @@ export function formatGradeRange(
   formatGrade: Formatters['formatGrade']
 ): string | null {
   if (min === MIN_GRADE && max === MAX_GRADE) return null
-  if (min === max) return formatGrade(min)
-  return t('problemList.filters.gradeRange', {
-    min: formatGrade(min),
-    max: formatGrade(max)
-  })
+  return formatRange(formatGrade(min), formatGrade(max))
 }
 
 export function listActiveFilters(
