@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useController, useForm, useWatch } from 'react-hook-form'
 
 import { ASCENT_RESULTS, type AscentValues } from '@/data/shared/ascent'
@@ -14,6 +14,7 @@ import { DateField } from './date-field'
 import { ActionButton } from '../action-button'
 import { ControlledInput } from '../form/controlled-input'
 import { SegmentedControl } from '../form/segmented-control'
+import { useUnsavedTextGuard } from '../guarded-sheet'
 import { useAsyncAction } from '../use-async-action'
 import { useToday } from '../use-today'
 
@@ -21,14 +22,12 @@ interface AscentFormProps {
   /** Without them, the form starts as today's first-attempt send. */
   savedValues?: AscentValues
   isDisabled: boolean
-  onNoteEditedChange: (isNoteEdited: boolean) => void
   onSubmit: (values: AscentValues) => void
 }
 
 export function AscentForm({
   savedValues,
   isDisabled,
-  onNoteEditedChange,
   onSubmit
 }: AscentFormProps): ReactElement {
   const today = useToday()
@@ -47,11 +46,8 @@ export function AscentForm({
   const {
     field: { value: result, onChange: setResult }
   } = useController({ control, name: 'result' })
-  const isNoteEdited = useWatch({ control, name: 'note' }).trim() !== savedNote
-
-  useEffect(() => {
-    onNoteEditedChange(isNoteEdited)
-  }, [isNoteEdited, onNoteEditedChange])
+  const note = useWatch({ control, name: 'note' })
+  useUnsavedTextGuard(note.trim() !== savedNote)
 
   return (
     <>

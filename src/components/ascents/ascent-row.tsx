@@ -1,12 +1,11 @@
-import { cn } from 'heroui-native'
+import { cn, ListGroup } from 'heroui-native'
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { Text, View } from 'react-native'
 
 import type { AscentValues } from '@/data/shared/ascent'
 import { t } from '@/lib/i18n'
 
 import { Icon } from '../icon'
-import { ListRow } from '../list-row'
 
 const STATUS_STYLES = {
   flash: { icon: 'flash', color: 'accent', className: 'bg-accent-soft' },
@@ -19,16 +18,20 @@ interface AscentRowProps {
   isFlash: boolean
   title: string
   wallName?: string
+  /** Truncates the title and the note to this many lines each. */
+  maxLineCount?: number
   onPress: () => void
   /** Shown at the end of the row. */
-  children?: ReactNode
+  children: ReactNode
 }
 
+/** Unlike a ListRow's description, the note spans the whole width beside the icon. */
 export function AscentRow({
   ascent,
   isFlash,
   title,
   wallName,
+  maxLineCount,
   onPress,
   children
 }: AscentRowProps): ReactElement {
@@ -36,15 +39,18 @@ export function AscentRow({
   const { icon, color, className } = STATUS_STYLES[status]
   const details = [
     t(`ascents.statuses.${status}`),
-    !isFlash && t('ascents.attemptCount', { count: ascent.attempts }),
-    wallName
+    !isFlash && t('ascents.attemptCount', { count: ascent.attempts })
   ]
     .filter(Boolean)
     .join(' · ')
 
   return (
-    <ListRow
-      prefix={
+    <ListGroup.Item
+      role="button"
+      className="flex-col items-stretch gap-1 py-3 active:bg-fill-hover"
+      onPress={() => onPress()}
+    >
+      <View className="flex-row items-center gap-3">
         <View
           className={cn(
             'size-9 items-center justify-center rounded-full',
@@ -53,12 +59,27 @@ export function AscentRow({
         >
           <Icon name={icon} color={color} size={18} />
         </View>
-      }
-      title={title}
-      description={ascent.note ? `${details}\n${ascent.note}` : details}
-      onPress={onPress}
-    >
-      {children}
-    </ListRow>
+        <ListGroup.ItemContent>
+          <ListGroup.ItemTitle numberOfLines={maxLineCount}>
+            {title}
+          </ListGroup.ItemTitle>
+          <ListGroup.ItemDescription>{details}</ListGroup.ItemDescription>
+          {wallName ? (
+            <ListGroup.ItemDescription numberOfLines={1}>
+              {wallName}
+            </ListGroup.ItemDescription>
+          ) : null}
+        </ListGroup.ItemContent>
+        {children}
+      </View>
+      {ascent.note ? (
+        <Text
+          numberOfLines={maxLineCount}
+          className="pl-12 text-sm text-foreground"
+        >
+          {ascent.note}
+        </Text>
+      ) : null}
+    </ListGroup.Item>
   )
 }

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react'
-import { Keyboard } from 'react-native'
 
 import { useDataStore } from '@/data/client/data-store-context'
 import { deleteAscent, saveAscent } from '@/data/client/mutations/ascents'
@@ -9,7 +8,7 @@ import { t } from '@/lib/i18n'
 import { AscentForm } from './ascent-form'
 import { ActionButton } from '../action-button'
 import { ConfirmDialog } from '../confirm-dialog'
-import { FormSheet } from '../form-sheet'
+import { GuardedSheet } from '../guarded-sheet'
 import { playSuccessHaptic } from '../haptics'
 import { showSuccessToast } from '../toast'
 import { useGuardedWrite } from '../use-guarded-write'
@@ -30,44 +29,33 @@ export function LogAscentSheet({
 }: LogAscentSheetProps): ReactElement {
   const store = useDataStore()
   const runWrite = useGuardedWrite()
-  const [isNoteEdited, setIsNoteEdited] = useState(false)
-  const [dialog, setDialog] = useState<'discard' | 'delete' | null>(null)
-
-  function openDialog(name: 'discard' | 'delete'): void {
-    Keyboard.dismiss()
-    setDialog(name)
-  }
-
-  function closeSheet(): void {
-    setDialog(null)
-    onClose()
-  }
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
   function submitValues(values: AscentValues): void {
     const input = { problemId, ascentId: ascent?.id ?? null, values }
     if (!runWrite(() => store.runMutation(saveAscent, input))) return
     playSuccessHaptic()
     showSuccessToast(t(ascent ? 'ascents.updated' : 'ascents.logged'))
-    closeSheet()
+    onClose()
   }
 
   function confirmDeletion(ascentId: string): void {
-    if (runWrite(() => store.runMutation(deleteAscent, ascentId))) closeSheet()
+    setIsDeleteDialogOpen(false)
+    if (runWrite(() => store.runMutation(deleteAscent, ascentId))) onClose()
   }
 
   return (
     <>
-      <FormSheet
+      <GuardedSheet
         isOpen={isOpen}
         title={t(ascent ? 'ascents.edit' : 'ascents.log')}
-        isDismissible={!isNoteEdited}
-        onClose={isNoteEdited ? () => openDialog('discard') : closeSheet}
+        discardTitle={t('ascents.discardTitle')}
+        onClose={onClose}
       >
         <AscentForm
           savedValues={ascent}
           // A second tap during the closing animation would log a second ascent.
           isDisabled={!isOpen}
-          onNoteEditedChange={setIsNoteEdited}
           onSubmit={submitValues}
         />
         {ascent && (
@@ -76,29 +64,16 @@ export function LogAscentSheet({
             label={t('ascents.delete')}
             className="-mt-2.5"
             isDisabled={!isOpen}
-            onPress={() => openDialog('delete')}
+            onPress={() => setIsDeleteDialogOpen(true)}
           />
         )}
-      </FormSheet>
-      <ConfirmDialog
-        isOpen={dialog === 'discard'}
-        title={t('ascents.discardTitle')}
-        message={t('common.unsavedChanges.hint')}
-        cancelLabel={t('common.unsavedChanges.keepEditing')}
-        onCancel={() => setDialog(null)}
-      >
-        <ActionButton
-          variant="danger"
-          label={t('common.discard')}
-          onPress={closeSheet}
-        />
-      </ConfirmDialog>
+      </GuardedSheet>
       {ascent && (
         <ConfirmDialog
-          isOpen={dialog === 'delete'}
+          isOpen={isDeleteDialogOpen}
           title={t('ascents.deleteTitle')}
           message={t('ascents.deleteMessage')}
-          onCancel={() => setDialog(null)}
+          onCancel={() => setIsDeleteDialogOpen(false)}
         >
           <ActionButton
             variant="danger"

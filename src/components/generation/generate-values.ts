@@ -14,15 +14,12 @@ import {
   generateProblem,
   type GenerationFailure
 } from '@/lib/generation/generate-problem'
-import { getProblemKey } from '@/lib/generation/problem-key'
 import type { WallLayout } from '@/lib/geometry/wall-layout'
 import { measureProblem } from '@/lib/grading/measure-problem'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 import type { CrashReporter } from '@/services/crash-reporter'
 
-import { createUnusedName } from './random-seed'
-
-const RECENT_RESULT_COUNT = 30
+import { createUnusedName } from './random-values'
 
 export type GeneratorResult =
   { status: 'generated'; values: ProblemValues } | GenerationFailure
@@ -49,8 +46,7 @@ export function* generateValues(
     armSpanM: settings.getValue(armSpanSetting),
     wallGradeOffset: store.runQuery(computeWallGradeOffset, wallId)
   }
-  const recentResultsSetting = getRecentResultsSetting(wallId)
-  const recentKeys = settings.getValue(recentResultsSetting)
+  const recentKeys = settings.getValue(getRecentResultsSetting(wallId))
   const savedKeys = store.runQuery(listProblemKeys, wallId)
   const avoidedKeys = new Set([...recentKeys, ...savedKeys])
 
@@ -65,10 +61,6 @@ export function* generateValues(
   }
 
   const { holds } = result
-  settings.setValue(
-    recentResultsSetting,
-    [...recentKeys, getProblemKey(holds)].slice(-RECENT_RESULT_COUNT)
-  )
   const { estimatedGrade } = measureProblem(
     layout,
     holds,

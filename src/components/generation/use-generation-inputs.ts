@@ -12,6 +12,7 @@ import type { WallLayout } from '@/lib/geometry/wall-layout'
 import { getRuleHoldId } from '@/lib/problem/rules'
 
 import { useProGate } from '../pro/pro-gate'
+import { useGuardedWrite } from '../use-guarded-write'
 
 function omitRulesOfRemovedHolds(
   rules: GenRule[],
@@ -30,13 +31,16 @@ export function useGenerationInputs({
 }: WallData): [GenerationInputs, (changes: Partial<GenerationInputs>) => void] {
   const { isPro } = useProGate()
   const settings = useSettingsStore()
+  const runWrite = useGuardedWrite()
   const setting = getGenerationInputsSetting(wall.id)
   const [{ grade, length, rules: storedRules }] = useSetting(setting)
   const rules = isPro ? omitRulesOfRemovedHolds(storedRules, layout) : []
 
-  return [
-    { grade, length, rules },
-    changes =>
+  function saveInputs(changes: Partial<GenerationInputs>): void {
+    runWrite(() =>
       settings.setValue(setting, { ...settings.getValue(setting), ...changes })
-  ]
+    )
+  }
+
+  return [{ grade, length, rules }, saveInputs]
 }

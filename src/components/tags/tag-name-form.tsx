@@ -9,6 +9,7 @@ import { MAX_TAG_LENGTH } from '@/data/shared/limits'
 import { type Tag, tagNameSchema } from '@/data/shared/tag'
 import { t } from '@/lib/i18n'
 
+import { useUnsavedTextGuard } from '../guarded-sheet'
 import { IconButton } from '../icon-button'
 import { useGuardedWrite } from '../use-guarded-write'
 
@@ -25,6 +26,7 @@ export function TagNameForm({ tag, onSaved }: TagNameFormProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
   const label = t(tag ? 'tags.name' : 'tags.newTag')
   const isBlank = name.trim() === ''
+  useUnsavedTextGuard(!isBlank && name.trim() !== tag?.name)
 
   function validateName(): string | null {
     if (!tagNameSchema.safeParse(name).success) {

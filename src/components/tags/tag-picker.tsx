@@ -16,7 +16,7 @@ interface TagPickerProps {
   onChange: (tagIds: string[]) => void
 }
 
-/** Sheet content that selects tags. Creating, renaming and deleting a tag are written at once. */
+/** GuardedSheet content that selects tags. Creating, renaming and deleting a tag are written at once. */
 export function TagPicker({
   selectedTagIds,
   onChange

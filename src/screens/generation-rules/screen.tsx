@@ -4,6 +4,7 @@ import { DeletedItemView } from '@/components/deleted-item-view'
 import type { ScreenProps } from '@/components/navigation/routes'
 import { ScreenHeader } from '@/components/navigation/screen-header'
 import { useCloseScreen } from '@/components/navigation/use-close-screen'
+import { useDisabledSwipeBack } from '@/components/navigation/use-disabled-swipe-back'
 import { useWall } from '@/data/client/use-wall'
 import { t } from '@/lib/i18n'
 
@@ -13,6 +14,7 @@ export function GenerationRulesScreen({
   route
 }: ScreenProps<'GenerationRules'>): ReactElement {
   const closeScreen = useCloseScreen()
+  useDisabledSwipeBack()
   const wallData = useWall(route.params.wallId)
   if (!wallData) return <DeletedItemView />
   return (

@@ -16,7 +16,8 @@ import { LogbookDay } from './components/logbook-day'
 export function LogbookScreen(): ReactElement {
   const navigation = useStackNavigation()
   const dates = useDatabaseQuery(listLogbookDates)
-  const hasSeveralWalls = useDatabaseQuery(listWallSummaries).length > 1
+  const walls = useDatabaseQuery(listWallSummaries)
+  const hasSeveralWalls = walls.filter(wall => wall.problemCount > 0).length > 1
   const today = useToday()
 
   return (
@@ -44,7 +45,7 @@ export function LogbookScreen(): ReactElement {
             <LogbookDay
               date={item}
               today={today}
-              showsWallNames={hasSeveralWalls}
+              isWallNameVisible={hasSeveralWalls}
             />
           )}
         />

@@ -7,7 +7,7 @@ import {
 } from '@/test/store'
 
 import type { DataStore } from '../data-store'
-import { duplicateProblem } from '../mutations/duplicate-problem'
+import { duplicateProblem } from '../mutations/problems'
 import { createTag } from '../mutations/tags'
 import { listAscents } from '../queries/ascents'
 import { findProblem } from '../queries/problems'

@@ -1,4 +1,12 @@
-import { and, desc, eq, getTableColumns, inArray, lte } from 'drizzle-orm'
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  lte
+} from 'drizzle-orm'
 
 import type { Ascent } from '@/data/shared/ascent'
 import { findFlashIds } from '@/lib/ascents/flash'
@@ -21,6 +29,15 @@ export function listAscents(database: Database, problemId: string): Ascent[] {
     .where(eq(ascents.problemId, problemId))
     .orderBy(desc(ascents.date), desc(ascents.createdAt))
     .all()
+}
+
+export function countAscents(database: Database, problemId: string): number {
+  const [{ ascentCount }] = database
+    .select({ ascentCount: count() })
+    .from(ascents)
+    .where(eq(ascents.problemId, problemId))
+    .all()
+  return ascentCount
 }
 
 /** Returns the days that have an ascent on any wall, latest first. */

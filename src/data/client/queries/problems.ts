@@ -4,13 +4,7 @@ import { genRuleSchema } from '@/data/shared/gen-rule'
 import type { Problem } from '@/data/shared/problem'
 import type { Database } from '@/services/database'
 
-import {
-  ascents,
-  genRules,
-  problemHolds,
-  problems,
-  problemTags
-} from '../schema'
+import { genRules, problemHolds, problems, problemTags } from '../schema'
 
 /** Loads the problems that match `filter` with their child rows, in four queries. */
 function selectProblems(database: Database, filter: SQL): Problem[] {
@@ -87,14 +81,4 @@ export function listProblemNames(database: Database, wallId: string): string[] {
     .where(eq(problems.wallId, wallId))
     .all()
     .map(row => row.name)
-}
-
-export function hasAscents(database: Database, problemId: string): boolean {
-  const ascent = database
-    .select({ id: ascents.id })
-    .from(ascents)
-    .where(eq(ascents.problemId, problemId))
-    .limit(1)
-    .get()
-  return ascent !== undefined
 }

@@ -18,7 +18,7 @@ export const editor = {
   beyondReach: 'A {{distance}} move is beyond your {{reach}} reach.',
   replaced_one: 'Swapped {{count}} hold.',
   replaced_other: 'Swapped {{count}} holds.',
-  missingHold: 'Missing hold: the crossed-out one left the wall.',
+  missingHold: 'Missing hold: tap its cross, or another hold.',
   tapAction: 'What a tap does',
   cycle: 'Cycle',
   roleCount: '{{role}} {{holdCount}}',
@@ -36,7 +36,6 @@ export const editor = {
     harder: 'No nearby holds make it harder'
   },
   regenerate: 'Regenerate',
-  logAscent: 'Log ascent',
   moveNumbers: 'Move numbers',
   holdList: 'Holds as a list',
   holdPosition: '{{height}} up, {{offset}} from the left',

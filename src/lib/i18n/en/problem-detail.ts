@@ -1,4 +1,5 @@
 export const problemDetail = {
+  title: 'Problem',
   rules: 'Rules',
   roleRules: {
     start: 'Both hands on green: one on each hold, or matched on one.',

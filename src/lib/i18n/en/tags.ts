@@ -6,6 +6,7 @@ export const tags = {
   add: 'Add tag',
   name: 'Tag name',
   saveName: 'Save tag name',
+  discardTitle: 'Discard the tag name that you typed?',
   manage: 'Rename or delete tags',
   finishManaging: 'Back to choosing tags',
   rename: 'Rename {{name}}',

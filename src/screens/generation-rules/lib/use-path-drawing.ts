@@ -10,7 +10,7 @@ import { getDistance } from '@/lib/geometry/distance'
 
 /** A fraction of the image. */
 const MIN_POINT_SPACING = 0.015
-/** A stroke with fewer points is a slipped tap, and does not replace the path. */
+/** A stroke with fewer points is an imprecise tap, and does not replace the path. */
 const MIN_POINT_COUNT = 4
 
 interface PathDrawing {

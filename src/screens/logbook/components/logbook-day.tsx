@@ -17,14 +17,14 @@ import { t } from '@/lib/i18n'
 interface LogbookDayProps {
   date: string
   today: string
-  showsWallNames: boolean
+  isWallNameVisible: boolean
 }
 
 /** Reads its own ascents, so the logbook loads only the days on screen. */
 export function LogbookDay({
   date,
   today,
-  showsWallNames
+  isWallNameVisible
 }: LogbookDayProps): ReactElement {
   const navigation = useStackNavigation()
   const { formatGrade } = useFormatters()
@@ -52,7 +52,8 @@ export function LogbookDay({
             ascent={entry}
             isFlash={entry.isFlash}
             title={entry.problemName}
-            wallName={showsWallNames ? entry.wallName : undefined}
+            wallName={isWallNameVisible ? entry.wallName : undefined}
+            maxLineCount={2}
             onPress={() =>
               navigation.navigate('ProblemDetail', {
                 problemId: entry.problemId

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 
 import { AscentRow } from '@/components/ascents/ascent-row'
+import { Icon } from '@/components/icon'
 import { ListRow } from '@/components/list-row'
 import { ListSection } from '@/components/list-section'
 import { useToday } from '@/components/use-today'
@@ -44,7 +45,9 @@ export function AscentHistory({
           isFlash={flashIds.has(ascent.id)}
           title={formatDay(ascent.date, today)}
           onPress={() => onEdit(ascent)}
-        />
+        >
+          <Icon name="chevronRight" size={16} color="muted" />
+        </AscentRow>
       ))}
       {ascents.length > rowCount && (
         <ListRow

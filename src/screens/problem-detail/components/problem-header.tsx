@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 
 import { ActionButton } from '@/components/action-button'
 import { ConfirmDialog } from '@/components/confirm-dialog'
-import { FormSheet } from '@/components/form-sheet'
+import { GuardedSheet } from '@/components/guarded-sheet'
 import { ScreenHeader } from '@/components/navigation/screen-header'
 import { useCloseScreen } from '@/components/navigation/use-close-screen'
 import { TagPicker } from '@/components/tags/tag-picker'
@@ -12,14 +12,17 @@ import {
   useDatabaseQuery,
   useDataStore
 } from '@/data/client/data-store-context'
-import { duplicateProblem } from '@/data/client/mutations/duplicate-problem'
-import { deleteProblem } from '@/data/client/mutations/problems'
+import {
+  deleteProblem,
+  duplicateProblem
+} from '@/data/client/mutations/problems'
 import { setProblemTags } from '@/data/client/mutations/tags'
-import { listAscents } from '@/data/client/queries/ascents'
+import { countAscents } from '@/data/client/queries/ascents'
 import type { Problem } from '@/data/shared/problem'
 import { t } from '@/lib/i18n'
 
 interface ProblemHeaderProps {
+  title: string
   problem: Problem
   onEdit: () => void
   onDuplicated: (copyId: string) => void
@@ -27,6 +30,7 @@ interface ProblemHeaderProps {
 
 /** The header's menu, with the sheet and the dialog that it opens. */
 export function ProblemHeader({
+  title,
   problem,
   onEdit,
   onDuplicated
@@ -34,7 +38,7 @@ export function ProblemHeader({
   const store = useDataStore()
   const runWrite = useGuardedWrite()
   const closeScreen = useCloseScreen()
-  const ascentCount = useDatabaseQuery(listAscents, problem.id).length
+  const ascentCount = useDatabaseQuery(countAscents, problem.id)
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false)
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
@@ -59,7 +63,7 @@ export function ProblemHeader({
   return (
     <>
       <ScreenHeader
-        title={problem.name}
+        title={title}
         helpTopic="problemRules"
         menuActions={[
           { label: t('common.edit'), icon: 'edit', onSelect: onEdit },
@@ -82,13 +86,14 @@ export function ProblemHeader({
           }
         ]}
       />
-      <FormSheet
+      <GuardedSheet
         isOpen={isTagSheetOpen}
         title={t('tags.title')}
+        discardTitle={t('tags.discardTitle')}
         onClose={() => setIsTagSheetOpen(false)}
       >
         <TagPicker selectedTagIds={problem.tagIds} onChange={saveTags} />
-      </FormSheet>
+      </GuardedSheet>
       <ConfirmDialog
         isOpen={isDeleteDialogOpen}
         title={t('problemDetail.deleteTitle', { name: problem.name })}

@@ -17,11 +17,8 @@ import { groupHoldsByRole } from '@/lib/grading/holds-by-role'
 import { getMoveCount } from '@/lib/grading/move-order'
 import { t } from '@/lib/i18n'
 
-/** The header of a phone truncates a longer name. */
-const MAX_HEADER_NAME_LENGTH = 22
-
-/** The legend at a glance. Screen readers get the full one, further down. */
-function MarkerKey(): ReactElement {
+/** A one-line legend. Screen readers read RulesLegend instead. */
+function CompactLegend(): ReactElement {
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
       {HOLD_ROLES.map(role => (
@@ -78,16 +75,17 @@ export function ProblemOverview({
 
   return (
     <View className="gap-2.5">
-      <MarkerKey />
-      {problem.name.length > MAX_HEADER_NAME_LENGTH && (
-        <Text className="px-1 text-base font-semibold text-foreground">
-          {problem.name}
-        </Text>
-      )}
+      <CompactLegend />
+      <Text
+        role="heading"
+        className="-mb-1.5 px-1 text-xl font-bold text-foreground"
+      >
+        {problem.name}
+      </Text>
       <View className="flex-row items-center gap-2.5 pl-1">
         <Text
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          className="text-3xl font-bold text-foreground"
+          className="text-2xl font-bold text-foreground"
         >
           {formatGrade(problem.grade)}
         </Text>

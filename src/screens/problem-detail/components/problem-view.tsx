@@ -8,6 +8,7 @@ import { RulesLegend } from '@/components/rules-legend'
 import { useWall } from '@/data/client/use-wall'
 import type { Ascent } from '@/data/shared/ascent'
 import type { Problem } from '@/data/shared/problem'
+import { t } from '@/lib/i18n'
 import { findRule } from '@/lib/problem/rules'
 
 import { AscentHistory } from './ascent-history'
@@ -15,6 +16,14 @@ import { ProblemActions } from './problem-actions'
 import { ProblemHeader } from './problem-header'
 import { ProblemOverview } from './problem-overview'
 import { ProblemWall } from './problem-wall'
+
+/** Returns the problem's position among `siblingIds`, such as "3 of 12". */
+function getTitle(problemId: string, siblingIds: string[]): string {
+  const index = siblingIds.indexOf(problemId)
+  return index === -1 || siblingIds.length === 1
+    ? t('problemDetail.title')
+    : t('problemList.fraction', { part: index + 1, total: siblingIds.length })
+}
 
 interface ProblemViewProps {
   problem: Problem
@@ -49,6 +58,7 @@ export function ProblemView({
   return (
     <>
       <ProblemHeader
+        title={getTitle(problemId, siblingIds)}
         problem={problem}
         onEdit={openEditor}
         onDuplicated={onShowProblem}

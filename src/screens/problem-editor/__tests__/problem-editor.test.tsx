@@ -4,6 +4,7 @@ import type { DataStore } from '@/data/client/data-store'
 import { listProblemDrafts } from '@/data/client/queries/problem-drafts'
 import { listProblems } from '@/data/client/queries/problems'
 import type { Services } from '@/services/services'
+import { createHoldGrid, createTestProblemValues } from '@/test/factories'
 import { renderApp } from '@/test/render-app'
 import { pressButton, pressText, selectMenuItem } from '@/test/screen-actions'
 import {
@@ -32,15 +33,18 @@ async function openGeneratedProblem() {
   return services.openDatabase()
 }
 
-async function openLoggedProblem() {
-  function seedDatabase(store: DataStore) {
-    insertTestWall(store)
-    insertTestAscent(store, insertTestProblem(store))
-  }
+async function openSavedProblem(seedDatabase: (store: DataStore) => void) {
   const services = await renderApp({ seedDatabase })
   for (const name of [/Garage/, 'Problems', /Crimp Line/, 'Edit'])
     await pressButton(name)
   return services.openDatabase()
+}
+
+function openLoggedProblem() {
+  return openSavedProblem(store => {
+    insertTestWall(store)
+    insertTestAscent(store, insertTestProblem(store))
+  })
 }
 
 it('starts one generation for a double tap', async () => {
@@ -135,14 +139,53 @@ it('sets a role from the list of holds', async () => {
   expect(screen.getByText('Start 1')).toBeOnTheScreen()
 })
 
-it('says so when no replacement makes the problem easier', async () => {
+it('disables Easier for a problem without holds', async () => {
   await renderApp({ seedDatabase: insertTestWall })
   await pressButton(/Garage/)
+
   await pressButton('New problem')
+
+  expect(screen.getByRole('button', { name: 'Easier' })).toBeDisabled()
+})
+
+it('says so when no replacement makes the problem easier', async () => {
+  await openSavedProblem(store => {
+    const problemHoldIds = createTestProblemValues().holds.map(
+      hold => hold.holdId
+    )
+    insertTestWall(
+      store,
+      {},
+      createHoldGrid().filter(hold => problemHoldIds.includes(hold.id))
+    )
+    insertTestProblem(store)
+  })
 
   await pressButton('Easier')
 
   expect(screen.getByText('No nearby holds make it easier')).toBeOnTheScreen()
+})
+
+it('does not write an unchanged problem', async () => {
+  const database = await openLoggedProblem()
+  const savedProblems = listProblems(database, 'wall-1')
+
+  await pressButton('Saved')
+
+  expect(listProblems(database, 'wall-1')).toEqual(savedProblems)
+})
+
+it('opens a generated problem when the settings storage is full', async () => {
+  const { settingsStorage } = await openGenerateScreen()
+  jest.spyOn(settingsStorage, 'set').mockImplementation(() => {
+    throw new Error('settingsStorage is full')
+  })
+
+  await pressButton('Generate')
+
+  expect(
+    screen.getByRole('button', { name: 'Save, new problem' })
+  ).toBeOnTheScreen()
 })
 
 it('saves changed holds of a logged problem as a copy', async () => {

@@ -70,14 +70,15 @@ export function EditorCanvas({
   function handleTap({ imagePoint, imageSize }: CanvasTouch): void {
     // A tap that only closes the keyboard must not change a hold.
     if (Keyboard.isVisible()) return Keyboard.dismiss()
-    const hold = findHoldAtPoint(holds, imagePoint, imageSize)
+    const tappableHolds = [...holds, ...editor.missingHolds]
+    const hold = findHoldAtPoint(tappableHolds, imagePoint, imageSize)
     if (hold) onTapHold(hold.id)
   }
 
   return (
     <WallCanvas
       photo={wall}
-      holds={holds}
+      holds={[...holds, ...deletedHolds]}
       accessibilityLabel={t('editor.canvasLabel')}
       onTap={handleTap}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { IconButton } from '@/components/icon-button'
 import { ScreenHeader } from '@/components/navigation/screen-header'
+import { useGuardedWrite } from '@/components/use-guarded-write'
 import { moveNumbersSetting } from '@/data/client/settings/generation-settings'
 import { useSetting } from '@/data/client/settings/settings-context'
 import { t } from '@/lib/i18n'
@@ -19,6 +20,7 @@ export function EditorHeader({
   onToggleList
 }: EditorHeaderProps): ReactElement {
   const { saveStatus, canUndo, canRedo, dispatch } = editor
+  const runWrite = useGuardedWrite()
   const [areMoveNumbersVisible, setAreMoveNumbersVisible] =
     useSetting(moveNumbersSetting)
   return (
@@ -30,7 +32,8 @@ export function EditorHeader({
           label: t('editor.moveNumbers'),
           icon: 'numbers',
           isChecked: areMoveNumbersVisible,
-          onSelect: () => setAreMoveNumbersVisible(!areMoveNumbersVisible)
+          onSelect: () =>
+            runWrite(() => setAreMoveNumbersVisible(!areMoveNumbersVisible))
         },
         {
           label: t('editor.holdList'),

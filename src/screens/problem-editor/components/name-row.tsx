@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ActionButton } from '@/components/action-button'
-import { createUnusedName } from '@/components/generation/random-seed'
+import { createUnusedName } from '@/components/generation/random-values'
 import { Icon } from '@/components/icon'
 import { IconButton } from '@/components/icon-button'
 import { MAX_CONTROL_FONT_SCALE } from '@/components/text-scale'

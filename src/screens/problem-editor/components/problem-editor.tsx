@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { ActionBar } from '@/components/action-bar'
 import { LogAscentSheet } from '@/components/ascents/log-ascent-sheet'
-import { FormSheet } from '@/components/form-sheet'
+import { GuardedSheet } from '@/components/guarded-sheet'
 import { playSelectionHaptic } from '@/components/haptics'
 import type { ProblemEditorParams } from '@/components/navigation/routes'
 import type { WallData } from '@/data/client/use-wall'
@@ -48,8 +48,7 @@ export function ProblemEditor({
   }
 
   function openAscentSheet(): void {
-    if (editor.saveStatus === 'saved' || saveActions.saveChanges())
-      setOpenSheet('ascent')
+    if (saveActions.saveChanges()) setOpenSheet('ascent')
   }
 
   return (
@@ -81,13 +80,14 @@ export function ProblemEditor({
           onLogAscent={openAscentSheet}
         />
       </ActionBar>
-      <FormSheet
+      <GuardedSheet
         isOpen={openSheet === 'details'}
         title={t('editor.details.title')}
+        discardTitle={t('tags.discardTitle')}
         onClose={() => setOpenSheet(null)}
       >
         <DetailsForm editor={editor} />
-      </FormSheet>
+      </GuardedSheet>
       <LogAscentSheet
         isOpen={openSheet === 'ascent'}
         problemId={editor.problemId}

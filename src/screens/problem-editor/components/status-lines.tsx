@@ -12,7 +12,7 @@ import { type Formatters, useFormatters } from '@/components/use-formatters'
 import { MAX_NAME_LENGTH } from '@/data/shared/limits'
 import { t } from '@/lib/i18n'
 
-import { type EditorError, omitRemovedHolds } from '../lib/editor-document'
+import type { EditorError } from '../lib/editor-document'
 import type { TapMode } from '../lib/hold-roles'
 import type { Editor, EditorProps } from '../lib/use-editor'
 
@@ -35,10 +35,7 @@ function findWarning(
   editor: Editor,
   { formatLength }: Formatters
 ): string | null {
-  const { holds } = editor.values
-  if (omitRemovedHolds(editor.wallData.layout, holds).length < holds.length) {
-    return t('editor.missingHold')
-  }
+  if (editor.missingHolds.length > 0) return t('editor.missingHold')
   if (editor.movesBeyondReach.length === 0) return null
   const distanceM = Math.max(
     ...editor.movesBeyondReach.map(move => move.distanceM)

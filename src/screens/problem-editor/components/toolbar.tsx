@@ -16,15 +16,25 @@ import type { SaveActions } from '../lib/use-save-actions'
 interface ToolButtonProps {
   icon: IconName
   label: string
+  isDisabled?: boolean
   onPress: () => void
 }
 
-function ToolButton({ icon, label, onPress }: ToolButtonProps): ReactElement {
+function ToolButton({
+  icon,
+  label,
+  isDisabled = false,
+  onPress
+}: ToolButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className="min-h-12 min-w-11 shrink grow items-center justify-center gap-0.5 rounded-xl active:bg-fill-hover"
+      disabled={isDisabled}
+      className={cn(
+        'min-h-12 min-w-11 shrink grow items-center justify-center gap-0.5 rounded-xl active:bg-fill-hover',
+        isDisabled && 'opacity-50'
+      )}
       onPress={() => onPress()}
     >
       <Icon name={icon} />
@@ -83,6 +93,7 @@ export function Toolbar({
     progress,
     regenerateProblem,
     cancelGeneration,
+    canShiftGrade,
     shiftGrade
   },
   onLogAscent
@@ -101,11 +112,13 @@ export function Toolbar({
       <ToolButton
         icon="arrowDown"
         label={t('editor.easier')}
+        isDisabled={!canShiftGrade}
         onPress={() => shiftGrade('easier')}
       />
       <ToolButton
         icon="arrowUp"
         label={t('editor.harder')}
+        isDisabled={!canShiftGrade}
         onPress={() => shiftGrade('harder')}
       />
       {saveCopy ? (
@@ -126,7 +139,7 @@ export function Toolbar({
           )}
           <ToolButton
             icon="logbook"
-            label={t('editor.logAscent')}
+            label={t('ascents.log')}
             onPress={onLogAscent}
           />
         </>

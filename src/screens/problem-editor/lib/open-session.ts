@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 
-import { createUnusedName } from '@/components/generation/random-seed'
+import { createUnusedName } from '@/components/generation/random-values'
 import type { ProblemEditorParams } from '@/components/navigation/routes'
 import type { DataStore } from '@/data/client/data-store'
 import { computeWallGradeOffset } from '@/data/client/queries/generation'

@@ -11,6 +11,7 @@ import { armSpanSetting } from '@/data/client/settings/app-settings'
 import { useSetting } from '@/data/client/settings/settings-context'
 import type { WallData } from '@/data/client/use-wall'
 import type { ProblemValues } from '@/data/shared/problem'
+import type { Hold } from '@/data/shared/wall'
 import {
   measureProblem,
   type ProblemMeasurements
@@ -28,6 +29,7 @@ import {
   type EditorState,
   reduceEditor
 } from './editor-reducer'
+import { findHoldRole } from './hold-roles'
 import { openSession } from './open-session'
 
 /** The present document, and what the editor's components derive from it. */
@@ -40,6 +42,8 @@ export interface Editor extends EditorDocument {
   saveStatus: SaveStatus
   measurements: ProblemMeasurements
   movesBeyondReach: Move[]
+  /** The problem's holds that were removed from the wall. */
+  missingHolds: Hold[]
   canUndo: boolean
   canRedo: boolean
   dispatch: (action: EditorAction) => void
@@ -92,6 +96,9 @@ export function useEditor(
     measurements,
     movesBeyondReach: measurements.moves.filter(
       move => move.distanceM > reachLimitM
+    ),
+    missingHolds: wallData.deletedHolds.filter(hold =>
+      findHoldRole(values.holds, hold.id)
     ),
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,

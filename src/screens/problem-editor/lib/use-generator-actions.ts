@@ -17,9 +17,11 @@ import type { Editor } from './use-editor'
 export interface GeneratorActions {
   /** Null unless a regeneration has lasted long enough to show. */
   progress: number | null
-  /** Null for a problem that was set by hand. */
+  /** Null for a problem without genParams. */
   regenerateProblem: (() => void) | null
   cancelGeneration(): void
+  /** False until the problem has a move to estimate. */
+  canShiftGrade: boolean
   shiftGrade(direction: GradeDirection): void
 }
 
@@ -27,6 +29,7 @@ export function useGeneratorActions({
   wallData,
   wallGradeOffset,
   values,
+  measurements,
   dispatch
 }: Editor): GeneratorActions {
   const { isPro } = useProGate()
@@ -73,6 +76,7 @@ export function useGeneratorActions({
     progress,
     regenerateProblem: genParams && (() => regenerateProblem(genParams)),
     cancelGeneration,
+    canShiftGrade: measurements.estimatedGrade !== null,
     shiftGrade
   }
 }

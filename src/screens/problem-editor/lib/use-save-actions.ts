@@ -11,7 +11,8 @@ import {
 } from '@/data/client/data-store-context'
 import { deleteProblemDraft } from '@/data/client/mutations/problem-drafts'
 import { saveProblem } from '@/data/client/mutations/problems'
-import { hasAscents, listProblemNames } from '@/data/client/queries/problems'
+import { countAscents } from '@/data/client/queries/ascents'
+import { listProblemNames } from '@/data/client/queries/problems'
 import { t } from '@/lib/i18n'
 import { createCopyName } from '@/lib/problem/copy-name'
 
@@ -28,7 +29,7 @@ export interface SaveActions {
   errors: EditorError[]
   /** Returns whether the problem is now saved. */
   saveChanges(): boolean
-  /** Null unless saving would change the holds under logged ascents. */
+  /** Null unless saving would change the holds of a problem that has ascents. */
   saveCopy: (() => void) | null
 }
 
@@ -40,7 +41,7 @@ export function useSaveActions(editor: Editor): SaveActions {
   } = editor
   const store = useDataStore()
   const runWrite = useGuardedWrite()
-  const isLogged = useDatabaseQuery(hasAscents, editor.problemId)
+  const hasAscents = useDatabaseQuery(countAscents, editor.problemId) > 0
   const [wasSaveRefused, setWasSaveRefused] = useState(false)
   const errors = validateValues(layout, values)
 
@@ -61,6 +62,11 @@ export function useSaveActions(editor: Editor): SaveActions {
     })
   }
 
+  function saveChanges(): boolean {
+    if (editor.saveStatus === 'saved') return true
+    return writeProblem(editor.problemId, values.name.trim())
+  }
+
   function saveCopy(): void {
     const existingNames = store.runQuery(listProblemNames, wall.id)
     const name = values.name.trim()
@@ -75,7 +81,7 @@ export function useSaveActions(editor: Editor): SaveActions {
     savedValues !== null && !hasSameHolds(values, savedValues)
   return {
     errors: wasSaveRefused ? errors : [],
-    saveChanges: () => writeProblem(editor.problemId, values.name.trim()),
-    saveCopy: hasChangedHolds && isLogged ? saveCopy : null
+    saveChanges,
+    saveCopy: hasChangedHolds && hasAscents ? saveCopy : null
   }
 }

@@ -1,16 +1,28 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { eq } from 'drizzle-orm'
 import { drizzle } from 'drizzle-orm/sql-js'
 
 import type { DataStore } from '@/data/client/data-store'
+import { countProblems } from '@/data/client/queries/problems'
 import { holds } from '@/data/client/schema'
 import { EMPTY_FILTERS } from '@/data/shared/problem-list'
+import { createApiClient, type Session } from '@/services/api/api-client'
 import { createProblemHolds } from '@/test/factories'
 import { insertLargeDataset } from '@/test/large-dataset'
-import { createMemoryImageStorage } from '@/test/memory-storage'
+import {
+  createMemoryImageStorage,
+  createMemorySecureStorage
+} from '@/test/memory-storage'
+import {
+  enterText,
+  pressButton,
+  pressText,
+  selectMenuItem
+} from '@/test/screen-actions'
 import {
   createSqlJsClient,
   createTestStore,
+  insertTestAscent,
   insertTestProblem
 } from '@/test/store'
 
@@ -18,10 +30,8 @@ import {
   insertProblems,
   launchApp,
   listProblemNames,
-  openProblemList,
-  pressLabel,
-  pressText
-} from './problem-screens'
+  openProblemList
+} from './problem-screens-fixture'
 
 // With real timers, a toast's animation would update React outside act().
 jest.useFakeTimers()
@@ -34,6 +44,23 @@ function insertProblemWithDeletedHold(store: DataStore) {
   store.runMutation(({ database }) =>
     database.update(holds).set({ deletedAt: 1 }).where(eq(holds.id, 'a1')).run()
   )
+}
+
+function createSignedInApi() {
+  let session: Session | null = { userId: 'user-1', email: 'ada@example.com' }
+  const offlineApi = createApiClient({
+    baseUrl: 'http://127.0.0.1',
+    secureStorage: createMemorySecureStorage(),
+    networkStatus: { isOnline: async () => false }
+  })
+  return {
+    ...offlineApi,
+    getSession: async () => session,
+    listShares: async () => [],
+    signOut: async () => {
+      session = null
+    }
+  }
 }
 
 describe('sort', () => {
@@ -67,10 +94,45 @@ describe('sort', () => {
   it('stores a reversed order at once', async () => {
     const { settingsStorage } = await openProblemList()
 
-    await pressLabel('Reverse order')
+    await pressButton('Reverse order')
 
     expect(settingsStorage.getString('sortMode')).toBe('"newest"')
     expect(settingsStorage.getString('sortDirection')).toBe('"ascending"')
+  })
+
+  const hardestFirst = { sortMode: '"grade"', sortDirection: '"descending"' }
+
+  it('survives a wall reset', async () => {
+    const { openDatabase, settingsStorage } = await launchApp({
+      settings: hardestFirst
+    })
+    await pressText('Garage')
+
+    await selectMenuItem('Reset wall')
+    await enterText('Type RESET to confirm', 'RESET')
+    await pressButton('Reset wall')
+
+    expect(countProblems(openDatabase(), 'wall-1')).toBe(0)
+    screen.unmount()
+    await openProblemList({ services: { settingsStorage } })
+    expect(listProblemNames()).toEqual(['Slab', 'Roof', 'Arête'])
+  })
+
+  it('survives sign-out', async () => {
+    const api = createSignedInApi()
+    const { settingsStorage } = await launchApp({
+      settings: hardestFirst,
+      services: { api }
+    })
+    await pressText('Settings')
+    await pressButton(/ada@example.com/)
+
+    await pressButton('Sign out')
+
+    await screen.findByText('Signed out')
+    screen.unmount()
+    await openProblemList({ services: { settingsStorage } })
+    expect(listProblemNames()).toEqual(['Slab', 'Roof', 'Arête'])
   })
 })
 
@@ -78,7 +140,7 @@ describe('list', () => {
   it('searches as the user types', async () => {
     await openProblemList()
 
-    fireEvent.changeText(screen.getByLabelText('Search problems'), ' ARETE')
+    await enterText('Search problems', ' ARETE')
 
     expect(listProblemNames()).toEqual(['Arête'])
     expect(screen.getByText('1 of 3')).toBeOnTheScreen()
@@ -86,7 +148,7 @@ describe('list', () => {
 
   it('offers to show all problems when nothing matches', async () => {
     await openProblemList()
-    fireEvent.changeText(screen.getByLabelText('Search problems'), 'dyno')
+    await enterText('Search problems', 'dyno')
 
     await pressText('Show all problems')
 
@@ -99,7 +161,7 @@ describe('list', () => {
       settings: { 'wall.wall-1.filters': JSON.stringify(filters) }
     })
 
-    await pressLabel('Remove filter: V2–V5')
+    await pressButton('Remove filter: V2–V5')
 
     expect(listProblemNames().sort()).toEqual(['Roof', 'Slab'])
   })
@@ -112,6 +174,19 @@ describe('list', () => {
     })
 
     expect(listProblemNames()).toHaveLength(3)
+  })
+
+  it('keeps a stored Pro filter when a free user changes another', async () => {
+    const filters = { ...EMPTY_FILTERS, source: 'manual', footRule: 'none' }
+    const { settingsStorage } = await openProblemList({
+      settings: { 'wall.wall-1.filters': JSON.stringify(filters) }
+    })
+
+    await pressButton('Remove filter: Manual')
+
+    expect(settingsStorage.getString('wall.wall-1.filters')).toContain(
+      '"footRule":"none"'
+    )
   })
 
   it('marks only the row that uses a deleted hold', async () => {
@@ -159,6 +234,14 @@ describe('list', () => {
 })
 
 describe('detail', () => {
+  const DISCARD_TAG_TITLE = 'Discard the tag name that you typed?'
+
+  async function openTagSheet() {
+    await openProblemList({ settings: { proUnlocked: 'true' } })
+    await pressText('Slab')
+    await selectMenuItem('Tags')
+  }
+
   it("moves to the next problem in the list's order and filters", async () => {
     const filters = { ...EMPTY_FILTERS, status: 'notLogged' }
     await openProblemList({
@@ -169,7 +252,7 @@ describe('detail', () => {
     })
     await pressText('Arête')
 
-    await pressLabel('Next problem')
+    await pressButton('Next problem')
 
     expect(screen.getByText('V10')).toBeOnTheScreen()
   })
@@ -180,6 +263,25 @@ describe('detail', () => {
     await pressText('Slab')
 
     expect(screen.getByLabelText('Previous problem')).toBeDisabled()
+  })
+
+  it('asks before it discards a typed tag name', async () => {
+    await openTagSheet()
+    await enterText('New tag', 'Crimpy')
+
+    await pressButton('Close')
+
+    expect(screen.getByText(DISCARD_TAG_TITLE)).toBeOnTheScreen()
+  })
+
+  it('does not ask about a tag name that was added', async () => {
+    await openTagSheet()
+    await enterText('New tag', 'Crimpy')
+    await pressButton('Add tag')
+
+    await pressButton('Close')
+
+    expect(screen.queryByText(DISCARD_TAG_TITLE)).toBeNull()
   })
 
   it('explains the foot rule in the legend', async () => {
@@ -203,7 +305,7 @@ describe('detail', () => {
     await pressText('Roof')
     await pressText('Flash')
 
-    await pressLabel('Increase Attempts')
+    await pressButton('Increase Attempts')
     await pressText('Save ascent')
 
     expect(screen.getByText('Sent · 2 attempts')).toBeOnTheScreen()
@@ -236,7 +338,7 @@ describe('detail', () => {
     await pressText('Slab')
     await pressText('Log ascent')
 
-    fireEvent.changeText(screen.getByLabelText('Attempts'), '0')
+    await enterText('Attempts', '0')
     await pressText('Save ascent')
 
     expect(
@@ -252,6 +354,18 @@ describe('logbook', () => {
     await pressText('Logbook')
 
     expect(screen.getByText('1 send · Hardest V4')).toBeOnTheScreen()
+  })
+
+  it('truncates a note to two lines', async () => {
+    const note = 'Left heel. '.repeat(40).trim()
+    await launchApp({
+      seedDatabase: store =>
+        insertTestAscent(store, insertTestProblem(store), { note })
+    })
+
+    await pressText('Logbook')
+
+    expect(screen.getByText(note)).toHaveProp('numberOfLines', 2)
   })
 
   it('opens the problem of a row', async () => {

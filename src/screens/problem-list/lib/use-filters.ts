@@ -29,7 +29,7 @@ export function useFilters(wallId: string): FilterControls {
   })
 
   function updateFilters(changes: Partial<ProblemFilters>): void {
-    runWrite(() => setStoredFilters({ ...filters, ...changes }))
+    runWrite(() => setStoredFilters({ ...storedFilters, ...changes }))
   }
 
   return { filters, updateFilters }

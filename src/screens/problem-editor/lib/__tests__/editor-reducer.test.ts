@@ -77,6 +77,17 @@ describe('tapping a hold', () => {
     expect(values.holds).toEqual(createProblemHolds({ start: ['e3'] }))
   })
 
+  it('drops a removed hold without changing the others', () => {
+    const holds = createProblemHolds({ start: ['e3'], hand: ['removed'] })
+
+    const { values } = applyActions([createTap('removed')], {
+      ...initialValues,
+      holds
+    })
+
+    expect(values.holds).toEqual(createProblemHolds({ start: ['e3'] }))
+  })
+
   it('drops the holds that were removed from the wall', () => {
     const holds = createProblemHolds({ hand: ['removed'] })
 

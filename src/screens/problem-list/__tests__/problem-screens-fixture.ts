@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import type { DataStore } from '@/data/client/data-store'
 import type { Services } from '@/services/services'
 import { createMemorySettingsStorage } from '@/test/memory-storage'
 import { renderApp } from '@/test/render-app'
+import { pressText } from '@/test/screen-actions'
 import {
   insertTestAscent,
   insertTestProblem,
@@ -46,15 +47,6 @@ export function launchApp({
     },
     services: { settingsStorage, ...services }
   })
-}
-
-export async function pressText(text: string | RegExp) {
-  const element = await screen.findByText(text)
-  await act(async () => fireEvent.press(element))
-}
-
-export async function pressLabel(label: string) {
-  fireEvent.press(await screen.findByLabelText(label))
 }
 
 export async function openProblemList(options?: LaunchOptions) {
