@@ -1,6 +1,11 @@
+import type { GenRule } from '@/data/shared/gen-rule'
 import { FULL_IMAGE_CORNERS } from '@/data/shared/wall'
 import { mapCorners } from '@/lib/geometry/framing'
-import { createHoldGrid, createTestHold } from '@/test/factories'
+import {
+  createHoldGrid,
+  createTestHold,
+  createTestProblemValues
+} from '@/test/factories'
 import {
   createTestStore,
   insertTestAscent,
@@ -9,6 +14,7 @@ import {
 } from '@/test/store'
 
 import type { DataStore } from '../data-store'
+import { saveProblemDraft } from '../mutations/problem-drafts'
 import { resetWall } from '../mutations/wall-drafts'
 import { deleteWall, replaceWallPhoto, saveWallEdits } from '../mutations/walls'
 import {
@@ -16,12 +22,13 @@ import {
   listDeletedHolds,
   listHolds
 } from '../queries/holds'
+import { listProblemDrafts } from '../queries/problem-drafts'
 import { findProblem } from '../queries/problems'
 import { countWallAscents, getWall } from '../queries/walls'
 import * as schema from '../schema'
 
 /** Shows the wall at half its previous size. */
-const DISTANT_PHOTO = {
+const HALF_SCALE_PHOTO = {
   imageUri: 'new.jpg',
   thumbnailUri: null,
   imageW: 1000,
@@ -45,6 +52,14 @@ beforeEach(async () => {
 function removeHolds(...holdIds: string[]) {
   const holds = createHoldGrid().filter(hold => !holdIds.includes(hold.id))
   store.runMutation(saveWallEdits, 'wall-1', { holds })
+}
+
+function createDiagonalPath(size: number): GenRule {
+  const points = [
+    { x: size, y: size },
+    { x: 0, y: 0 }
+  ]
+  return { kind: 'path', payload: { points } }
 }
 
 function listContentRows() {
@@ -128,7 +143,7 @@ describe('saveWallEdits', () => {
     expect(() =>
       store.runMutation(saveWallEdits, 'wall-1', {
         holds,
-        photo: DISTANT_PHOTO
+        photo: HALF_SCALE_PHOTO
       })
     ).toThrow()
     expect(store.runQuery(listHolds, 'wall-1')).toEqual(createHoldGrid())
@@ -139,7 +154,7 @@ describe('replaceWallPhoto', () => {
   it('aligns removed holds too', () => {
     removeHolds('e3')
 
-    store.runMutation(replaceWallPhoto, 'wall-1', DISTANT_PHOTO)
+    store.runMutation(replaceWallPhoto, 'wall-1', HALF_SCALE_PHOTO)
 
     expect(store.runQuery(listDeletedHolds, 'wall-1')).toMatchObject([
       { x: 0.25, y: 0.35 }
@@ -147,18 +162,29 @@ describe('replaceWallPhoto', () => {
   })
 
   it("aligns a problem's drawn path", () => {
-    const { topLeft, bottomRight } = FULL_IMAGE_CORNERS
     const pathProblemId = insertTestProblem(store, {
-      rules: [{ kind: 'path', payload: { points: [bottomRight, topLeft] } }]
+      rules: [createDiagonalPath(1)]
     })
 
-    store.runMutation(replaceWallPhoto, 'wall-1', DISTANT_PHOTO)
+    store.runMutation(replaceWallPhoto, 'wall-1', HALF_SCALE_PHOTO)
 
-    expect(
-      store.runQuery(findProblem, pathProblemId)?.rules[0].payload
-    ).toEqual({
-      points: [{ x: 0.5, y: 0.5 }, topLeft]
+    expect(store.runQuery(findProblem, pathProblemId)?.rules).toEqual([
+      createDiagonalPath(0.5)
+    ])
+  })
+
+  it("aligns an unsaved problem's drawn path", () => {
+    store.runMutation(saveProblemDraft, {
+      id: 'draft-1',
+      wallId: 'wall-1',
+      problemId: null,
+      values: createTestProblemValues({ rules: [createDiagonalPath(1)] })
     })
+
+    store.runMutation(replaceWallPhoto, 'wall-1', HALF_SCALE_PHOTO)
+
+    const [draft] = store.runQuery(listProblemDrafts, 'wall-1')
+    expect(draft.values.rules).toEqual([createDiagonalPath(0.5)])
   })
 })
 

@@ -19,8 +19,9 @@ import {
 import { saveHolds, updateHold } from './holds'
 import type { MutationContext } from '../data-store'
 import { listDeletedHolds, listHolds } from '../queries/holds'
+import { listProblemDrafts } from '../queries/problem-drafts'
 import { getWall } from '../queries/walls'
-import { genRules, problems, walls } from '../schema'
+import { genRules, problemDrafts, problems, walls } from '../schema'
 
 /** A cropped photo, with the wall's corners in it. */
 export interface FramedPhoto extends WallPhoto {
@@ -45,7 +46,7 @@ export function updateWallAttributes(
   updateWall(context, wallId, wallAttributesSchema.parse(attributes))
 }
 
-function alignPathRules(
+function alignProblemRules(
   { database }: MutationContext,
   wallId: string,
   { alignRule }: PhotoAlignment
@@ -66,6 +67,20 @@ function alignPathRules(
   }
 }
 
+function alignDraftRules(
+  { database }: MutationContext,
+  wallId: string,
+  { alignRule }: PhotoAlignment
+): void {
+  for (const { id, values } of listProblemDrafts(database, wallId)) {
+    database
+      .update(problemDrafts)
+      .set({ values: { ...values, rules: values.rules.map(alignRule) } })
+      .where(eq(problemDrafts.id, id))
+      .run()
+  }
+}
+
 /** Keeps every hold and drawn path at its position on the wall. */
 export function replaceWallPhoto(
   context: MutationContext,
@@ -81,7 +96,8 @@ export function replaceWallPhoto(
   ]) {
     updateHold(context, alignment.alignHold(hold))
   }
-  alignPathRules(context, wallId, alignment)
+  alignProblemRules(context, wallId, alignment)
+  alignDraftRules(context, wallId, alignment)
 }
 
 interface WallEdits {
