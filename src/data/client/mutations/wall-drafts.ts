@@ -115,7 +115,7 @@ export function finishWallDraft(
 
 /** Turns a wall back into a draft that has only its attributes and its photo. */
 export function resetWall(context: MutationContext, wallId: string): void {
-  const { database } = context
+  const { database, nowMs } = context
   const { imageUri, thumbnailUri, imageW, imageH } = getWall(database, wallId)
   for (const table of [problemDrafts, problems, holds]) {
     database.delete(table).where(eq(table.wallId, wallId)).run()
@@ -124,6 +124,8 @@ export function resetWall(context: MutationContext, wallId: string): void {
     status: 'draft',
     wizardStep: 'tips',
     shareCode: null,
+    // Distinguishes the reset wall from its copy in an earlier backup.
+    createdAt: nowMs,
     sourcePhoto: {
       imageUri,
       thumbnailUri,

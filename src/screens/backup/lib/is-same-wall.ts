@@ -2,10 +2,10 @@ import type { Wall } from '@/data/shared/wall'
 
 type WallIdentity = Pick<Wall, 'id' | 'name' | 'createdAt'>
 
-/** A restored wall has a new id, but keeps its name and creation time. */
+/** A restore changes `id` and a rename changes `name`. Only a reset changes `createdAt`. */
 export function isSameWall(first: WallIdentity, second: WallIdentity): boolean {
   return (
-    first.id === second.id ||
-    (first.createdAt === second.createdAt && first.name === second.name)
+    first.createdAt === second.createdAt &&
+    (first.id === second.id || first.name === second.name)
   )
 }

@@ -1,18 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { listWallSummaries } from '@/data/client/queries/walls'
 import { MAX_BACKUP_BYTES } from '@/data/shared/limits'
 import { helpTopics } from '@/lib/i18n/en/help-topics'
 import type { Services } from '@/services/services'
 import { createSeededDevice, exportBackup } from '@/test/backup'
-import { renderApp } from '@/test/render-app'
+import { offlineEntitlements, renderApp } from '@/test/render-app'
+import { pressText } from '@/test/screen-actions'
 import { insertTestWall } from '@/test/store'
 
 type RenderOptions = Parameters<typeof renderApp>[0]
-
-async function pressText(text: string) {
-  const element = await screen.findByText(text)
-  await act(async () => fireEvent.press(element))
-}
 
 async function openSettings(options?: RenderOptions) {
   const services = await renderApp(options)
@@ -63,8 +60,14 @@ describe('Settings', () => {
   })
 
   it('unlocks Pro when a purchase is restored', async () => {
-    const { entitlements } = await openSettings()
-    entitlements.restore = async () => 'restored'
+    await openSettings({
+      services: {
+        entitlements: {
+          ...offlineEntitlements,
+          restore: async () => 'restored'
+        }
+      }
+    })
 
     await pressText('Restore purchase')
 
@@ -122,7 +125,13 @@ describe('Backup', () => {
   })
 
   it('marks and deselects a wall that is already on the phone', async () => {
-    await openRestoreView({ seedDatabase: insertTestWall })
+    const [wall] = (await createSeededDevice()).store.runQuery(
+      listWallSummaries
+    )
+
+    await openRestoreView({
+      seedDatabase: store => insertTestWall(store, wall)
+    })
 
     expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
       /Garage.*Already on this phone/
