@@ -1,7 +1,6 @@
 export const walls = {
   emptyTitle: 'No wall yet',
-  emptyHint:
-    'Photograph your wall and mark its holds once. After that, a new problem is two taps away.',
+  emptyHint: 'Photograph your wall once, then get a new problem in two taps.',
   addWall: 'Add wall',
   newWall: 'New wall',
   importWall: 'Import shared wall',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { ActionButton } from '@/components/action-button'
+import { ExampleProblem } from '@/components/illustrations/example-problem'
 import { useStackNavigation } from '@/components/navigation/routes'
 import { StatusView } from '@/components/status-view'
 import { t } from '@/lib/i18n'
@@ -15,7 +16,7 @@ export function NoWallsView({
   const navigation = useStackNavigation()
   return (
     <StatusView
-      illustration="wall"
+      illustration={<ExampleProblem />}
       title={t('walls.emptyTitle')}
       hint={t('walls.emptyHint')}
     >
