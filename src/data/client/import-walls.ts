@@ -15,8 +15,8 @@ type WallImport = { wall: PortableWall; jpegBytes: Uint8Array } | BackupItem
 interface ImportOptions {
   /** Each is merged with an existing tag of the same normalised name. */
   tags?: Tag[]
-  /** Awaited after each wall's photos, so that the caller can paint before the transaction blocks. */
-  onProgress?: (progress: number) => Promise<void>
+  /** Awaited after each wall's photos are stored. The synchronous transaction follows `progress` 1. */
+  onPhotoProgress?: (progress: number) => Promise<void>
 }
 
 /** Without `jpegBytes`, the photo keeps its size, so that its markers keep their positions. */
@@ -47,14 +47,13 @@ export async function importWalls(
   store: DataStore,
   imageStorage: ImageStorage,
   wallImports: WallImport[],
-  { tags = [], onProgress }: ImportOptions = {}
+  { tags = [], onPhotoProgress }: ImportOptions = {}
 ): Promise<string[]> {
   try {
     const photos: WallPhotos[] = []
     for (const wallImport of wallImports) {
       photos.push(await storeWallPhotos(imageStorage, wallImport))
-      // The transaction counts as one more step.
-      await onProgress?.(photos.length / (wallImports.length + 1))
+      await onPhotoProgress?.(photos.length / wallImports.length)
     }
     return store.runMutation(context => {
       const tagIdsByOldId = new Map(

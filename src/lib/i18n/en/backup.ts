@@ -34,7 +34,8 @@ export const backup = {
     confirm_zero: 'Restore',
     confirm_one: 'Restore {{count}} wall',
     confirm_other: 'Restore {{count}} walls',
-    running: 'Restoring…',
+    copyingPhotos: 'Copying photos…',
+    savingWalls: 'Saving your logbook…',
     done_one: '{{count}} wall restored',
     done_other: '{{count}} walls restored',
     failed:

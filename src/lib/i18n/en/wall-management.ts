@@ -7,6 +7,7 @@ export const wallManagement = {
   details: { title: 'Wall details' },
   reset: {
     title: 'Reset wall',
+    pending: 'Resetting…',
     message:
       "This deletes {{contents}}, and starts the setup again. The wall keeps its name, size and angle. You can't undo it.",
     keyword: 'RESET',
@@ -14,6 +15,7 @@ export const wallManagement = {
   },
   delete: {
     title: 'Delete wall',
+    pending: 'Deleting…',
     question: 'Delete this wall?',
     message: "This deletes the wall with its {{contents}}. You can't undo it."
   },

@@ -8,7 +8,7 @@ import { t } from '@/lib/i18n'
 
 interface BackupWallRowProps {
   wall: BackupWall
-  isOnPhone: boolean
+  isOnDevice: boolean
   isSelected: boolean
   isDisabled: boolean
   onToggle: () => void
@@ -34,7 +34,7 @@ function describeContents({ status, holds, problems }: BackupWall): string {
 
 export function BackupWallRow({
   wall,
-  isOnPhone,
+  isOnDevice,
   isSelected,
   isDisabled,
   onToggle
@@ -64,7 +64,7 @@ export function BackupWallRow({
         <ListGroup.ItemDescription>
           {describeContents(wall)}
         </ListGroup.ItemDescription>
-        {isOnPhone && (
+        {isOnDevice && (
           <Text className="text-sm font-medium text-success">
             {t('backup.restore.alreadyOnPhone')}
           </Text>

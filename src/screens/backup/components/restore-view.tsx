@@ -24,8 +24,13 @@ export function RestoreView({ backup }: { backup: Backup }): ReactElement {
     item => !walls.some(wall => isSameWall(wall, item.wall))
   )
   const [selectedItems, setSelectedItems] = useState(newItems)
-  const { isPending, progress, restoreItems } = useRestore()
-  const pendingLabel = t('backup.restore.running')
+  const { isPending, photoProgress, restoreItems } = useRestore()
+  const isCopyingPhotos = photoProgress < 1
+  const pendingLabel = t(
+    isCopyingPhotos
+      ? 'backup.restore.copyingPhotos'
+      : 'backup.restore.savingWalls'
+  )
 
   return (
     <>
@@ -41,7 +46,7 @@ export function RestoreView({ backup }: { backup: Backup }): ReactElement {
             <BackupWallRow
               key={item.wall.id}
               wall={item.wall}
-              isOnPhone={!newItems.includes(item)}
+              isOnDevice={!newItems.includes(item)}
               isSelected={selectedItems.includes(item)}
               isDisabled={isPending}
               onToggle={() =>
@@ -52,8 +57,11 @@ export function RestoreView({ backup }: { backup: Backup }): ReactElement {
         </ListSection>
       </ScrollScreen>
       <ActionBar>
-        {isPending && (
-          <ProgressBar progress={progress} accessibilityLabel={pendingLabel} />
+        {isPending && isCopyingPhotos && (
+          <ProgressBar
+            progress={photoProgress}
+            accessibilityLabel={pendingLabel}
+          />
         )}
         <ActionButton
           label={

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react'
 
-import { ActionButton } from '@/components/action-button'
 import { ConfirmDialog } from '@/components/confirm-dialog'
 import { useStackNavigation } from '@/components/navigation/routes'
 import { useCloseScreen } from '@/components/navigation/use-close-screen'
 import { useDeleteWall } from '@/components/use-delete-wall'
 import { t } from '@/lib/i18n'
 
-import { BackupButton } from './backup-button'
+import { DeletionButtons } from './deletion-buttons'
 
 export interface ConfirmationProps {
   wallId: string
@@ -43,12 +42,11 @@ export function DeleteWallDialog({
       message={message}
       onCancel={onClose}
     >
-      <ActionButton
-        variant="danger"
-        label={t('wallManagement.delete.title')}
-        onPress={confirmDeletion}
+      <DeletionButtons
+        action="delete"
+        onConfirm={confirmDeletion}
+        onBackUp={openBackup}
       />
-      <BackupButton onPress={openBackup} />
     </ConfirmDialog>
   )
 }

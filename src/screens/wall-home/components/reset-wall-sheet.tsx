@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react'
-import { Text, View } from 'react-native'
+import { Text } from 'react-native'
 
-import { ActionButton } from '@/components/action-button'
 import { LabeledInput } from '@/components/form/labeled-input'
 import { FormSheet } from '@/components/form-sheet'
 import { useStackNavigation } from '@/components/navigation/routes'
@@ -11,8 +10,8 @@ import { resetWall } from '@/data/client/mutations/wall-drafts'
 import { useSettingsStore } from '@/data/client/settings/settings-context'
 import { t } from '@/lib/i18n'
 
-import { BackupButton } from './backup-button'
 import type { ConfirmationProps } from './delete-wall-dialog'
+import { DeletionButtons } from './deletion-buttons'
 
 interface ResetFormProps {
   message: string
@@ -25,7 +24,7 @@ function ResetForm({
   onReset,
   onBackUp
 }: ResetFormProps): ReactElement {
-  const [typedText, setTypedText] = useState('')
+  const [inputText, setInputText] = useState('')
   const keyword = t('wallManagement.reset.keyword')
   return (
     <>
@@ -35,18 +34,15 @@ function ResetForm({
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
-        value={typedText}
-        onChangeText={setTypedText}
+        value={inputText}
+        onChangeText={setInputText}
       />
-      <View className="gap-2.5">
-        <ActionButton
-          variant="danger"
-          label={t('wallManagement.reset.title')}
-          isDisabled={typedText.trim().toUpperCase() !== keyword}
-          onPress={onReset}
-        />
-        <BackupButton onPress={onBackUp} />
-      </View>
+      <DeletionButtons
+        action="reset"
+        isConfirmDisabled={inputText.trim().toUpperCase() !== keyword}
+        onConfirm={onReset}
+        onBackUp={onBackUp}
+      />
     </>
   )
 }
@@ -72,13 +68,12 @@ export function ResetWallSheet({
   }
 
   function confirmReset(): void {
-    if (
-      nextScreen ||
-      !runGuardedWrite(() => store.runMutation(resetWall, wallId))
-    )
-      return
-    settings.removeWallSettings(wallId)
-    closeSheet('WallWizard')
+    if (nextScreen) return
+    runGuardedWrite(() => {
+      store.runMutation(resetWall, wallId)
+      settings.removeWallSettings(wallId)
+      closeSheet('WallWizard')
+    })
   }
 
   function openNextScreen(): void {
