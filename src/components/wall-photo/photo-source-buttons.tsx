@@ -18,7 +18,7 @@ const SOURCES = [
 type PickFailure = 'denied' | 'unavailable' | 'unreadable'
 
 interface PhotoSourceButtonsProps {
-  /** Emphasises the camera button, on a screen whose main action it is. */
+  /** Emphasises one source, on a screen whose main action is picking a photo. */
   isPrimary: boolean
   /** Receives a stored photo that no wall refers to yet. */
   onPicked: (photo: StoredPhoto) => void
@@ -33,6 +33,8 @@ export function PhotoSourceButtons({
   const { isPending, runAction } = useAsyncAction(t('wizard.photo.failed'))
   const [lastSource, setLastSource] = useState<PhotoSource>('camera')
   const [failure, setFailure] = useState<PickFailure | null>(null)
+  const primarySource =
+    failure && lastSource === 'camera' ? 'library' : 'camera'
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     setLastSource(source)
@@ -67,7 +69,9 @@ export function PhotoSourceButtons({
         {SOURCES.map(({ source, icon }) => (
           <ActionButton
             key={source}
-            variant={isPrimary && source === 'camera' ? 'primary' : 'secondary'}
+            variant={
+              isPrimary && source === primarySource ? 'primary' : 'secondary'
+            }
             className="grow"
             icon={icon}
             label={t(`wizard.photo.${source}`)}

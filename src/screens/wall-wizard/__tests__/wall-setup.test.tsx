@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { FULL_IMAGE_RECT, type Wall } from '@/data/shared/wall'
 import type { PhotoPickResult } from '@/services/photo-picker'
@@ -9,13 +9,15 @@ import {
   createMemorySettingsStorage
 } from '@/test/memory-storage'
 import { renderApp } from '@/test/render-app'
+import {
+  enterText,
+  pressButton,
+  pressText,
+  selectMenuItem
+} from '@/test/screen-actions'
 import { insertTestWall } from '@/test/store'
 
 const PICKED: PhotoPickResult = { status: 'picked', uri: 'file:///wall.jpg' }
-
-async function pressButton(label: string) {
-  await fireEventAsync.press(await screen.findByLabelText(label))
-}
 
 async function pickPhoto(
   result: PhotoPickResult,
@@ -98,7 +100,7 @@ describe('attributes step', () => {
     await renderDraft(NEW_DRAFT)
     await pressButton('Continue setup')
 
-    await fireEventAsync.changeText(screen.getByLabelText('Height (m)'), '3,2')
+    await enterText('Height (m)', '3,2')
 
     expect(await screen.findByLabelText('Width (m)')).toHaveDisplayValue('1.6')
   })
@@ -107,10 +109,23 @@ describe('attributes step', () => {
     await renderDraft(NEW_DRAFT)
     await pressButton('Continue setup')
 
-    await fireEventAsync.changeText(screen.getByLabelText('Width (m)'), '2.4')
-    await fireEventAsync.changeText(screen.getByLabelText('Height (m)'), '3')
+    await enterText('Width (m)', '2.4')
+    await enterText('Height (m)', '3')
 
     expect(await screen.findByLabelText('Width (m)')).toHaveDisplayValue('2.4')
+  })
+
+  it('requires an angle instead of assuming one', async () => {
+    await renderDraft(NEW_DRAFT)
+    await pressButton('Continue setup')
+    await enterText('Name', 'Garage')
+    await enterText('Height (m)', '3')
+
+    await pressButton('Next')
+
+    expect(
+      await screen.findByText('Enter a whole number from 0 to 70')
+    ).toBeOnTheScreen()
   })
 
   it("shows a reset wall's height, in feet for imperial units", async () => {
@@ -145,4 +160,28 @@ it('deletes the photo of a discarded draft', async () => {
 
   expect(await screen.findByText('No wall yet')).toBeOnTheScreen()
   expect(imageStorage.listImages()).toEqual([])
+})
+
+describe('wall management', () => {
+  beforeEach(async () => {
+    await renderApp({ seedDatabase: insertTestWall })
+    await pressText('Garage')
+  })
+
+  it('shows that a deletion is running before the wall is deleted', async () => {
+    await selectMenuItem('Delete wall')
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete wall' }))
+
+    expect(screen.getByRole('button', { name: 'Deleting…' })).toBeBusy()
+    expect(await screen.findByText('No wall yet')).toBeOnTheScreen()
+  })
+
+  it('opens Backup from the delete confirmation', async () => {
+    await selectMenuItem('Delete wall')
+
+    await pressButton('Back up first')
+
+    expect(await screen.findByLabelText('Save a backup')).toBeEnabled()
+  })
 })

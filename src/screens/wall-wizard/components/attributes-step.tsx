@@ -21,17 +21,22 @@ import {
   resumeAttributesForm
 } from '@/lib/wall-form/attributes-form'
 
-/** A new wall has no default size, because a wrong one would distort every grade unnoticed. */
-const NEW_WALL_SIZE = { height: '', width: '', isWidthEstimated: true }
+/** A new wall has no default size or angle, because a wrong one would distort every grade unnoticed. */
+const EMPTY_MEASUREMENTS = {
+  height: '',
+  width: '',
+  angle: '',
+  isWidthEstimated: true
+}
 
 function loadForm(draft: Wall, settings: SettingsStore): AttributesForm {
   const units = settings.getValue(unitsSetting)
-  const typedForm = settings.getValue(getDraftAttributesSetting(draft.id))
-  if (typedForm)
-    return resumeAttributesForm(typedForm, units, getWallAspectRatio(draft))
+  const storedForm = settings.getValue(getDraftAttributesSetting(draft.id))
+  if (storedForm)
+    return resumeAttributesForm(storedForm, units, getWallAspectRatio(draft))
 
   const form = createAttributesForm(draft, units)
-  return draft.name === '' ? { ...form, ...NEW_WALL_SIZE } : form
+  return draft.name === '' ? { ...form, ...EMPTY_MEASUREMENTS } : form
 }
 
 interface AttributesStepProps {
