@@ -21,7 +21,11 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
       },
       {
         title: 'Stop whenever you like',
-        text: 'Your setup is kept. Tap Continue setup under Walls to carry on.'
+        text: "A new wall's setup is kept. Tap Continue setup under Walls to carry on."
+      },
+      {
+        title: 'Replacing the photo?',
+        text: 'Mark the same four corners as before, then adjust them until the markers sit on their holds. Your problems follow.'
       }
     ]
   },
@@ -35,8 +39,16 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
         text: 'Measure along the climbing surface, not straight up from the floor. It can be {{minHeight}} to {{maxHeight}}.'
       },
       {
+        title: 'Width',
+        text: "It's worked out from your photo, which can make an overhang look wider than it is. Check it with a tape, because it sets the length of sideways moves."
+      },
+      {
         title: 'Angle',
         text: 'From 0° for a vertical wall to 70° of overhang. With a kickboard, give the angle of the main panel.'
+      },
+      {
+        title: 'Got a number wrong?',
+        text: "Correct it under Wall details, in the wall's menu. Your saved grades stay as they are."
       },
       {
         title: 'Stripped the wall?',
@@ -51,19 +63,19 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
     tips: [
       {
         title: 'Mark',
-        text: 'Tap Suggest holds, then tap any that it missed. Select a marker to drag it, or pinch to resize it. You need at least 8.'
+        text: 'Tap Suggest holds, then tap any that it missed. You need at least 8. Drag a marker to move it. To resize one, tap it, then pinch it or use − and +.'
       },
       {
         title: 'Rate',
-        text: 'New holds start at 2. Choose a rating, then tap or sweep across the holds that deserve it.'
+        text: 'Choose Rate and a rating, then tap or sweep across the holds that deserve it. A new hold takes the last rating that you chose, 2 at first.'
       },
       {
         title: 'Erase',
         text: 'Tap or sweep across markers to remove them. Undo brings them back.'
       },
       {
-        title: 'Change them later',
-        text: 'With Pro, Edit wall moves, adds and re-rates holds, marks some as feet only, and replaces the photo. Your problems stay.'
+        title: 'Check before you finish',
+        text: 'After Finish, changing holds takes a reset or Pro. Edit wall, in Pro, keeps your problems, and its Type tool marks holds as feet only.'
       }
     ]
   },
@@ -142,8 +154,16 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
         text: 'Type over the name, or roll the dice for another. Tap the grade to set your own.'
       },
       {
+        title: 'Read the line',
+        text: 'Move numbers, in the menu, shows the likely order of the holds. Holds as a list sets them without the photo.'
+      },
+      {
         title: 'Try things out',
-        text: 'Undo takes back a change, and Save as copy keeps the original too. Unsaved edits are still there if the app closes.'
+        text: 'Undo takes back a change. Unsaved edits are still there if the app closes.'
+      },
+      {
+        title: 'Already climbed it?',
+        text: 'If you change the holds of a logged problem, Save as copy keeps the original with its ascents.'
       }
     ]
   },
@@ -231,7 +251,7 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
       },
       {
         title: 'Tags and filters',
-        text: 'Tag your problems, then find them by tag, rule or hold.'
+        text: "Choose Tags in a problem's menu, then find problems by tag, rule or hold."
       },
       {
         title: 'New phone?',
