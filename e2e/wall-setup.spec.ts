@@ -23,7 +23,7 @@ import {
 
 const HOLD = createTestHold({ x: 0.6, y: 0.5, radius: 0.04 })
 
-function insertClimbedWall(store: DataStore) {
+function insertWallWithAscent(store: DataStore) {
   insertTestWall(store)
   insertTestAscent(store, insertTestProblem(store))
 }
@@ -32,7 +32,7 @@ test('acceptance check 11: a reset removes the problems and restarts the wizard'
   app,
   page
 }) => {
-  await app.launchApp({ seedDatabase: insertClimbedWall })
+  await app.launchApp({ seedDatabase: insertWallWithAscent })
   await app.openWall('Garage')
   await app.selectMenuItem('Reset wall')
   await expect(page.getByRole('dialog', { name: 'Reset wall' })).toContainText(
@@ -185,7 +185,7 @@ test.describe('back at the crop', () => {
 })
 
 test('a free user replaces a missing image', async ({ app }) => {
-  await app.launchApp({ seedDatabase: insertClimbedWall, photoPath: null })
+  await app.launchApp({ seedDatabase: insertWallWithAscent, photoPath: null })
   await app.openWall('Garage')
   await expect(app.getText('Photo missing')).toBeVisible()
 
@@ -210,7 +210,7 @@ test('corrected details appear on Wall home', async ({ app, page }) => {
 })
 
 test('deleting a wall deletes its photo', async ({ app }) => {
-  await app.launchApp({ seedDatabase: insertClimbedWall })
+  await app.launchApp({ seedDatabase: insertWallWithAscent })
   await app.openWall('Garage')
 
   await app.selectMenuItem('Delete wall')

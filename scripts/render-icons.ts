@@ -1,4 +1,4 @@
-// Draws the app icons and splash images. Run: npx tsx scripts/render-icons.ts
+// Draws the app icons and splash images. Run: npm run render:icons
 import sharp from 'sharp'
 
 const SIZE_PX = 1024

@@ -1,4 +1,4 @@
-// Draws the example wall and lists its holds. Run: npx tsx scripts/example-wall/render.ts
+// Draws the example wall and lists its holds. Run: npm run render:wall
 import { writeFile } from 'node:fs/promises'
 import sharp from 'sharp'
 

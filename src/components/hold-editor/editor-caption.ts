@@ -11,7 +11,7 @@ function getMarkInstruction({ holds, selectedHold }: HoldEditorModel): string {
   return t(`holdEditor.instructions.${holds.length === 0 ? 'empty' : 'mark'}`)
 }
 
-/** Explains the present tool. The mark tool shows a hint about the wall instead, if there is one. */
+/** Explains the selected tool. The mark tool shows a hint about the wall instead, if there is one. */
 export function getEditorCaption(
   editor: HoldEditorModel,
   wall: WallGeometry

@@ -57,20 +57,20 @@ export function HoldCanvas({
     [highlightedHolds, selectedHold]
   )
 
-  function placeHold(point: Point): void {
+  function addHold(point: Point): void {
     if (holds.length >= MAX_HOLD_COUNT) return showHoldLimitToast()
     const radius = pixels ? fitHoldRadius(pixels, point) : FALLBACK_HOLD_RADIUS
     dispatch({
-      type: 'placeHold',
+      type: 'addHold',
       hold: { id: randomUUID(), ...point, radius }
     })
   }
 
-  function selectOrPlaceHold({ imagePoint, imageSize }: CanvasTouch): void {
+  function selectOrAddHold({ imagePoint, imageSize }: CanvasTouch): void {
     playSelectionHaptic()
     const hold = findTouchedHold(holds, imagePoint, imageSize)
     if (!hold && isPointInsideRect(imagePoint, bounds))
-      return placeHold(imagePoint)
+      return addHold(imagePoint)
     const holdId = hold && hold !== selectedHold ? hold.id : null
     dispatch({ type: 'selectHold', holdId })
   }
@@ -86,7 +86,7 @@ export function HoldCanvas({
 
   const gestures =
     state.tool === 'mark'
-      ? { ...reshapeGestures, onTap: selectOrPlaceHold }
+      ? { ...reshapeGestures, onTap: selectOrAddHold }
       : { ...sweepGesture, onTap: applyTool }
 
   return (

@@ -30,7 +30,7 @@ interface HoldEditorProps {
   /** Where a marker's centre can go, in fractions of the photo. */
   bounds: Rect
   tools: readonly HoldTool[]
-  /** Replaces the present tool's instructions. */
+  /** Replaces the selected tool's instructions. */
   warning?: string
   submitLabel: string
   /** Called only with at least MIN_HOLD_COUNT holds. */
@@ -42,7 +42,7 @@ function getTooFewHoldsCaption(holdCount: number): Caption {
   return {
     severity: 'error',
     title: t('holdEditor.tooFewHolds', { min: MIN_HOLD_COUNT }),
-    hint: t('holdEditor.holdsToGo', { count: MIN_HOLD_COUNT - holdCount })
+    hint: t('holdEditor.remainingHolds', { count: MIN_HOLD_COUNT - holdCount })
   }
 }
 
@@ -62,14 +62,14 @@ export function HoldEditor({
     editor,
     wall.corners
   )
-  const [wasSubmitRefused, setWasSubmitRefused] = useState(false)
+  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false)
   useDisabledSwipeBack()
 
   const isSuggesting = progress !== null
   const holdCount = editor.holds.length
   const hasTooFewHolds = holdCount < MIN_HOLD_COUNT
   const caption: Caption =
-    wasSubmitRefused && hasTooFewHolds
+    hasAttemptedSubmit && hasTooFewHolds
       ? getTooFewHoldsCaption(holdCount)
       : {
           ...getEditorCaption(editor, wall),
@@ -115,7 +115,7 @@ export function HoldEditor({
             label={submitLabel}
             isDisabled={isSuggesting}
             onPress={
-              hasTooFewHolds ? () => setWasSubmitRefused(true) : onSubmit
+              hasTooFewHolds ? () => setHasAttemptedSubmit(true) : onSubmit
             }
           />
         </StepButtons>

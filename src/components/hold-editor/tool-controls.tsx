@@ -45,7 +45,7 @@ function RatingPicker({
       options={options}
       value={selectedHold?.difficulty ?? state.difficulty}
       onChange={difficulty =>
-        dispatch({ type: 'chooseDifficulty', difficulty })
+        dispatch({ type: 'selectDifficulty', difficulty })
       }
     />
   )
@@ -63,7 +63,7 @@ function HoldTypePicker({
         icon: <Icon name={HOLD_TYPE_ICONS[holdType]} size={ICON_SIZE_PT} />
       }))}
       value={state.holdType}
-      onChange={holdType => dispatch({ type: 'chooseHoldType', holdType })}
+      onChange={holdType => dispatch({ type: 'selectHoldType', holdType })}
     />
   )
 }
@@ -72,7 +72,7 @@ interface ToolControlsProps extends EditorProps {
   tools: readonly HoldTool[]
 }
 
-/** The present tool's value, the tool picker, undo and redo. */
+/** The selected tool's value, the tool picker, undo and redo. */
 export function ToolControls({
   editor,
   tools
@@ -101,7 +101,7 @@ export function ToolControls({
               )
             }))}
             value={state.tool}
-            onChange={tool => dispatch({ type: 'chooseTool', tool })}
+            onChange={tool => dispatch({ type: 'selectTool', tool })}
           />
         </View>
         <IconButton

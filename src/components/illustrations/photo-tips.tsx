@@ -8,7 +8,7 @@ import { type PanelVertices, WallPanel } from './wall-panel'
 import { ListRow } from '../list-row'
 import { ListSection } from '../list-section'
 
-const PICTURE_SIZE_PT = 76
+const ILLUSTRATION_SIZE_PT = 76
 
 interface PhotoTip {
   name: 'straight' | 'whole' | 'light'
@@ -60,13 +60,13 @@ const PHOTO_TIPS: PhotoTip[] = [
   }
 ]
 
-function TipPicture({ tip }: { tip: PhotoTip }): ReactElement {
+function TipIllustration({ tip }: { tip: PhotoTip }): ReactElement {
   const accent = useThemeColor('accent')
   return (
     <Svg
       aria-hidden
-      width={PICTURE_SIZE_PT}
-      height={PICTURE_SIZE_PT}
+      width={ILLUSTRATION_SIZE_PT}
+      height={ILLUSTRATION_SIZE_PT}
       viewBox="0 0 80 80"
     >
       <WallPanel vertices={tip.wall} />
@@ -90,7 +90,7 @@ export function PhotoTips(): ReactElement {
       {PHOTO_TIPS.map(tip => (
         <ListRow
           key={tip.name}
-          prefix={<TipPicture tip={tip} />}
+          prefix={<TipIllustration tip={tip} />}
           title={t(`wizard.tips.${tip.name}.title`)}
           description={t(`wizard.tips.${tip.name}.text`)}
         />

@@ -11,14 +11,16 @@ export type AttributesFormApi = UseFormReturn<
   WallAttributes
 >
 
-/** A length that the user leaves as it is keeps its exact value in `stored`. */
+/** A length that the user leaves as it is keeps its exact value in `storedAttributes`. */
 export function useAttributesForm(
-  stored: WallAttributes,
+  storedAttributes: WallAttributes,
   defaultValues: AttributesForm
 ): AttributesFormApi {
   return useForm({
     defaultValues,
     mode: 'onTouched',
-    resolver: zodResolver(createAttributesParser(stored, defaultValues.units))
+    resolver: zodResolver(
+      createAttributesParser(storedAttributes, defaultValues.units)
+    )
   })
 }

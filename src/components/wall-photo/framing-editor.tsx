@@ -60,7 +60,7 @@ export function FramingEditor({
   const { imageStorage } = useServices()
   const uri = usePhotoUri(photo)
   const { isPending, runAction } = useAsyncAction(t('wizard.framing.failed'))
-  const { liveFraming, magnifier, dragOverride } = useHandleDrag(
+  const { previewFraming, magnifier, dragOverride } = useHandleDrag(
     framing,
     onChange
   )
@@ -84,7 +84,7 @@ export function FramingEditor({
         dragOverride={isPending ? undefined : dragOverride}
       >
         {children}
-        <FramingLayer framing={liveFraming} isValid={!cornersError} />
+        <FramingLayer framing={previewFraming} isValid={!cornersError} />
         <MagnifierLayer uri={uri} magnifier={magnifier} />
       </WallCanvas>
       <ActionBar className="pt-0">

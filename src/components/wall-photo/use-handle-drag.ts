@@ -21,7 +21,7 @@ import type {
 
 interface HandleDrag {
   /** Follows the finger. `onChange` receives it when the finger lifts. */
-  liveFraming: SharedValue<Framing>
+  previewFraming: SharedValue<Framing>
   magnifier: SharedValue<Magnifier | null>
   dragOverride: GestureOverride<CanvasTouch>
 }
@@ -48,11 +48,11 @@ export function useHandleDrag(
   onChange: (framing: Framing) => void
 ): HandleDrag {
   const { width: viewWidth } = useWindowDimensions()
-  const liveFraming = useSharedValue(framing)
+  const previewFraming = useSharedValue(framing)
   const magnifier = useSharedValue<Magnifier | null>(null)
   const dragStart = useSharedValue<DragStart | null>(null)
 
-  useEffect(() => liveFraming.set(framing), [liveFraming, framing])
+  useEffect(() => previewFraming.set(framing), [previewFraming, framing])
 
   const dragOverride: GestureOverride<CanvasTouch> = {
     onStart: ({ imagePoint, imageSize }) => {
@@ -71,7 +71,7 @@ export function useHandleDrag(
       if (!start) return
       const point = applyDrag(start.handle, start.imagePoint, touch.imagePoint)
       const nextFraming = moveHandle(framing, start.handle, point)
-      liveFraming.set(nextFraming)
+      previewFraming.set(nextFraming)
       magnifier.set({
         center: getMagnifierImagePoint(touch, viewWidth),
         target: clampToRect(point, nextFraming.crop)
@@ -80,10 +80,10 @@ export function useHandleDrag(
     onEnd: isCompleted => {
       'worklet'
       magnifier.set(null)
-      if (isCompleted) scheduleOnRN(onChange, liveFraming.get())
-      else liveFraming.set(framing)
+      if (isCompleted) scheduleOnRN(onChange, previewFraming.get())
+      else previewFraming.set(framing)
     }
   }
 
-  return { liveFraming, magnifier, dragOverride }
+  return { previewFraming, magnifier, dragOverride }
 }

@@ -8,7 +8,7 @@ import { type Tag, tagNameSchema } from './tag'
 import {
   holdSchema,
   nameSchema,
-  pointSchema,
+  rectSchema,
   WALL_STATUSES,
   WIZARD_STEPS
 } from './wall'
@@ -62,9 +62,7 @@ export type BackupProblem = z.infer<typeof problemPageSchema>[number]
 
 const sourcePhotoSchema = portableWallSchema
   .pick({ imageW: true, imageH: true })
-  .extend({
-    crop: pointSchema.extend({ width: z.number(), height: z.number() })
-  })
+  .extend({ crop: rectSchema })
 
 /** Wider than portableWallSchema: it accepts unfinished walls and removed holds. */
 export const wallEntrySchema = portableWallSchema.extend({

@@ -55,7 +55,11 @@ export interface Size {
   height: number
 }
 
-export interface Rect extends Point, Size {}
+export const rectSchema = pointSchema.extend({
+  width: z.number(),
+  height: z.number()
+})
+export type Rect = z.infer<typeof rectSchema>
 
 export const FULL_IMAGE_RECT: Rect = { x: 0, y: 0, width: 1, height: 1 }
 

@@ -1,4 +1,5 @@
 import type { Circle } from '@/data/shared/wall'
+import { scaleProgress } from '@/lib/generation/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { convertColors } from './color-space'
@@ -19,16 +20,15 @@ import { floodBasins } from './watershed'
 const STEP_COUNT = 9
 
 /** Runs `task` with its progress scaled to one step's part of the total. */
-function* runStep<Result>(
+function runStep<Result>(
   stepIndex: number,
   task: SlicedTask<Result>
 ): SlicedTask<Result> {
-  let state = task.next()
-  while (!state.done) {
-    yield (stepIndex + state.value) / STEP_COUNT
-    state = task.next()
-  }
-  return state.value
+  return scaleProgress(
+    task,
+    stepIndex / STEP_COUNT,
+    (stepIndex + 1) / STEP_COUNT
+  )
 }
 
 /**

@@ -11,7 +11,7 @@ interface RatingText {
   description: string
 }
 
-/** Describes a hold difficulty in a climber's words. */
+/** Returns the user-facing name and description of `difficulty`. */
 export function getRatingText(difficulty: number): RatingText {
   const ratings = t('holdEditor.ratings', { returnObjects: true })
   return ratings[difficulty - MIN_DIFFICULTY]

@@ -28,16 +28,16 @@ interface NewHold extends Circle {
 }
 
 export type HoldEditorAction =
-  | { type: 'placeHold'; hold: NewHold }
+  | { type: 'addHold'; hold: NewHold }
   | { type: 'addSuggestions'; holds: NewHold[] }
   | { type: 'selectHold'; holdId: string | null }
   | { type: 'reshapeHold'; hold: NewHold }
   | { type: 'deleteHold'; holdId: string }
   /** One tap or sweep with the rate, type or erase tool. */
   | { type: 'applyTool'; holdIds: string[] }
-  | { type: 'chooseTool'; tool: HoldTool }
-  | { type: 'chooseDifficulty'; difficulty: number }
-  | { type: 'chooseHoldType'; holdType: HoldType }
+  | { type: 'selectTool'; tool: HoldTool }
+  | { type: 'selectDifficulty'; difficulty: number }
+  | { type: 'selectHoldType'; holdType: HoldType }
   | { type: 'undo' }
   | { type: 'redo' }
   /** Starts a new history, for holds that belong to another photo. */
@@ -63,7 +63,7 @@ export function hasHoldValues(hold: Hold, values: Partial<Hold>): boolean {
   return keys.every(key => hold[key] === values[key])
 }
 
-/** Adds an undo step, unless `holds` has the present holds. */
+/** Adds an undo step, unless `holds` has the current holds. */
 function commitHolds(state: HoldEditorState, holds: Hold[]): HoldEditorState {
   const { present } = state.history
   const isUnchanged =
@@ -105,14 +105,14 @@ function deleteHolds(
   return commitHolds(state, holds)
 }
 
-/** Returns the values that the present tool gives to the holds that it touches. */
+/** Returns the values that the selected tool gives to the holds that it touches. */
 export function getToolChanges(state: HoldEditorState): HoldChanges {
   if (state.tool === 'rate') return { difficulty: state.difficulty }
   return state.tool === 'type' ? { defaultType: state.holdType } : {}
 }
 
-/** Rates the selected hold too. Choosing a rating while erasing means to rate. */
-function chooseDifficulty(
+/** Also applies `difficulty` to the selected hold, and switches the erase tool to rate. */
+function selectDifficulty(
   state: HoldEditorState,
   difficulty: number
 ): HoldEditorState {
@@ -126,7 +126,7 @@ export function reduceHoldEditor(
   action: HoldEditorAction
 ): HoldEditorState {
   switch (action.type) {
-    case 'placeHold':
+    case 'addHold':
       return addHolds({ ...state, selectedHoldId: action.hold.id }, [
         action.hold
       ])
@@ -148,11 +148,11 @@ export function reduceHoldEditor(
       return state.tool === 'erase'
         ? deleteHolds(state, action.holdIds)
         : updateHolds(state, action.holdIds, getToolChanges(state))
-    case 'chooseTool':
+    case 'selectTool':
       return { ...state, tool: action.tool, selectedHoldId: null }
-    case 'chooseDifficulty':
-      return chooseDifficulty(state, action.difficulty)
-    case 'chooseHoldType':
+    case 'selectDifficulty':
+      return selectDifficulty(state, action.difficulty)
+    case 'selectHoldType':
       return { ...state, holdType: action.holdType }
     case 'undo':
       return { ...state, history: undoState(state.history) }

@@ -15,7 +15,7 @@ import { getContentBounds } from '@/lib/geometry/viewport'
 /** Fractions of the image width. */
 export const FALLBACK_HOLD_RADIUS = 0.02
 const MIN_HOLD_RADIUS = 0.002
-/** The room around the photo and its markers in the Pro editor, in image fractions. */
+/** The margin around the photo and its markers in the Pro editor, in image fractions. */
 const EDITING_MARGIN = 0.1
 /** Far below the usual tap tolerance, so that a hold can be marked beside a marker. */
 const TOUCH_TOLERANCE_PT = 4
@@ -31,8 +31,8 @@ export function scaleHold(hold: Hold, scale: number): Hold {
 }
 
 /**
- * Returns the holds that a finger touches on the straight way between two
- * image points. `imageSize` is the zoomed size in points.
+ * Returns the holds that intersect the segment between the image points `from`
+ * and `to`. `imageSize` is the zoomed size in points.
  */
 export function findSweptHolds(
   holds: Hold[],
@@ -58,7 +58,7 @@ export function findSweptHolds(
   })
 }
 
-/** Like findHoldAtPoint, for a finger that is on the marker itself. */
+/** Like findHoldAtPoint, with a tolerance of only TOUCH_TOLERANCE_PT. */
 export function findTouchedHold(
   holds: Hold[],
   imagePoint: Point,

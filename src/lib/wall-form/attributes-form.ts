@@ -36,7 +36,7 @@ export function createAttributesForm(
   }
 }
 
-/** Returns the width for the typed `height`, or an empty text while that is no number. */
+/** Returns the width for the typed `height`, or an empty string when `height` is not a number. */
 export function estimateWidth(
   { height, units }: Pick<AttributesForm, 'height' | 'units'>,
   aspectRatio: number
@@ -48,7 +48,7 @@ export function estimateWidth(
     limits.MIN_WIDTH_M,
     limits.MAX_WIDTH_M
   )
-  // An estimate deserves one decimal.
+  // More decimals would overstate the precision of the estimate.
   return String(Number(convertFromMetres(widthM, units).toFixed(1)))
 }
 

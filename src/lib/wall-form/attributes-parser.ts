@@ -44,7 +44,7 @@ function createAngleParser(): z.ZodType<number, string> {
 
 /** Returns the schema that turns the form into attributes, with messages for the user. */
 export function createAttributesParser(
-  stored: WallAttributes,
+  storedAttributes: WallAttributes,
   units: Units
 ): z.ZodType<WallAttributes, AttributesForm> {
   const {
@@ -62,12 +62,12 @@ export function createAttributesParser(
         .min(1, t('wizard.attributes.nameRequired'))
         .max(MAX_NAME_LENGTH, t('common.tooLong', { max: MAX_NAME_LENGTH })),
       height: createLengthParser(
-        stored.heightM,
+        storedAttributes.heightM,
         [MIN_HEIGHT_M, MAX_HEIGHT_M],
         units
       ),
       width: createLengthParser(
-        stored.widthM,
+        storedAttributes.widthM,
         [MIN_WIDTH_M, MAX_WIDTH_M],
         units
       ),

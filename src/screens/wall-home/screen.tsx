@@ -12,8 +12,8 @@ import { useWall } from '@/data/client/use-wall'
 import { t } from '@/lib/i18n'
 
 import { MissingPhotoNotice } from './components/missing-photo-notice'
-import { WallFacts } from './components/wall-facts'
 import { WallMenu } from './components/wall-menu'
+import { WallOverview } from './components/wall-overview'
 
 export function WallHomeScreen({
   navigation,
@@ -31,7 +31,7 @@ export function WallHomeScreen({
         <HoldOutlines holds={holds} />
       </WallCanvas>
       <ActionBar>
-        <WallFacts wall={wall} holdCount={holds.length} />
+        <WallOverview wall={wall} holdCount={holds.length} />
         <MissingPhotoNotice wall={wall} />
         <ResumeDraftNotice wallId={wallId} />
         <ActionButton

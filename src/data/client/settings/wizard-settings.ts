@@ -1,10 +1,6 @@
 import { z } from 'zod'
 
-import {
-  cornersSchema,
-  pointSchema,
-  type SourcePhoto
-} from '@/data/shared/wall'
+import { cornersSchema, rectSchema, type SourcePhoto } from '@/data/shared/wall'
 import type { Framing } from '@/lib/geometry/framing'
 import {
   type AttributesForm,
@@ -16,7 +12,7 @@ import { getWallSettingKey, type Setting } from './settings-store'
 // A step's input can be invalid until Next accepts it, so it is kept outside the database.
 
 const framingSchema = z.object({
-  crop: pointSchema.extend({ width: z.number(), height: z.number() }),
+  crop: rectSchema,
   corners: cornersSchema
 })
 

@@ -5,14 +5,14 @@ import { mapCorners } from '../framing'
 import { createPhotoAlignment, getWallAspectRatio } from '../photo-alignment'
 import { createSurfaceProjection } from '../wall-surface'
 
-const closeUp = createTestWall()
-const distant = createTestWall({
+const fullScaleWall = createTestWall()
+const halfScaleWall = createTestWall({
   corners: mapCorners(FULL_IMAGE_CORNERS, ({ x, y }) => ({
     x: x / 2,
     y: y / 2
   }))
 })
-const angled = createTestWall({
+const skewedWall = createTestWall({
   imageW: 2000,
   corners: {
     topLeft: { x: 0.1, y: 0.05 },
@@ -25,16 +25,18 @@ const angled = createTestWall({
 it('keeps a hold at its position on the wall in a photo from another angle', () => {
   const hold = createTestHold({ x: 0.3, y: 0.6 })
 
-  const alignedHold = createPhotoAlignment(closeUp, angled).alignHold(hold)
+  const alignedHold = createPhotoAlignment(fullScaleWall, skewedWall).alignHold(
+    hold
+  )
 
-  expect(createSurfaceProjection(angled)(alignedHold)).toEqual({
+  expect(createSurfaceProjection(skewedWall)(alignedHold)).toEqual({
     x: expect.closeTo(0.9),
     y: expect.closeTo(1.2)
   })
 })
 
 it('halves a radius when the wall appears half as large', () => {
-  const { alignHold } = createPhotoAlignment(closeUp, distant)
+  const { alignHold } = createPhotoAlignment(fullScaleWall, halfScaleWall)
 
   expect(alignHold(createTestHold({ radius: 0.04 })).radius).toBeCloseTo(
     0.02,
@@ -43,7 +45,7 @@ it('halves a radius when the wall appears half as large', () => {
 })
 
 it('keeps a hold far outside the new photo within the coordinate limits', () => {
-  const { alignHold } = createPhotoAlignment(distant, closeUp)
+  const { alignHold } = createPhotoAlignment(halfScaleWall, fullScaleWall)
 
   expect(alignHold(createTestHold({ x: 1, y: 1 }))).toMatchObject({
     x: 1.5,
@@ -52,5 +54,5 @@ it('keeps a hold far outside the new photo within the coordinate limits', () => 
 })
 
 it('measures the aspect ratio in pixels, not in image fractions', () => {
-  expect(getWallAspectRatio({ ...distant, imageW: 2000 })).toBe(2)
+  expect(getWallAspectRatio({ ...halfScaleWall, imageW: 2000 })).toBe(2)
 })

@@ -11,8 +11,8 @@ function createCircle(id: string) {
   return { id, x: 0.5, y: 0.5, radius: 0.02 }
 }
 
-function placeHold(id: string): HoldEditorAction {
-  return { type: 'placeHold', hold: createCircle(id) }
+function addHold(id: string): HoldEditorAction {
+  return { type: 'addHold', hold: createCircle(id) }
 }
 
 function suggestHolds(...ids: string[]): HoldEditorAction {
@@ -26,18 +26,18 @@ function runActions(...actions: HoldEditorAction[]) {
 
 const RATE_SWEEP: HoldEditorAction[] = [
   suggestHolds('a', 'b', 'c'),
-  { type: 'chooseTool', tool: 'rate' },
-  { type: 'chooseDifficulty', difficulty: 5 },
+  { type: 'selectTool', tool: 'rate' },
+  { type: 'selectDifficulty', difficulty: 5 },
   { type: 'applyTool', holdIds: ['a', 'c'] }
 ]
 
 it('gives the first hold difficulty 2', () => {
-  expect(runActions(placeHold('a')).holds[0].difficulty).toBe(2)
+  expect(runActions(addHold('a')).holds[0].difficulty).toBe(2)
 })
 
 it('rates the hold that was just placed', () => {
-  const { holds } = runActions(placeHold('a'), placeHold('b'), {
-    type: 'chooseDifficulty',
+  const { holds } = runActions(addHold('a'), addHold('b'), {
+    type: 'selectDifficulty',
     difficulty: 4
   })
 
@@ -46,9 +46,9 @@ it('rates the hold that was just placed', () => {
 
 it('gives a new hold the last difficulty used', () => {
   const { holds } = runActions(
-    placeHold('a'),
-    { type: 'chooseDifficulty', difficulty: 4 },
-    placeHold('b')
+    addHold('a'),
+    { type: 'selectDifficulty', difficulty: 4 },
+    addHold('b')
   )
 
   expect(holds[1].difficulty).toBe(4)
@@ -75,7 +75,7 @@ it('adds no undo step for a sweep that changes nothing', () => {
 })
 
 it('undoes all suggestions in one step', () => {
-  const { holds } = runActions(placeHold('a'), suggestHolds('b', 'c'), {
+  const { holds } = runActions(addHold('a'), suggestHolds('b', 'c'), {
     type: 'undo'
   })
 
@@ -96,7 +96,7 @@ it('redoes an undone deletion', () => {
 it('removes the holds that the erase tool touches', () => {
   const { holds } = runActions(
     suggestHolds('a', 'b'),
-    { type: 'chooseTool', tool: 'erase' },
+    { type: 'selectTool', tool: 'erase' },
     { type: 'applyTool', holdIds: ['b'] }
   )
 
@@ -106,7 +106,7 @@ it('removes the holds that the erase tool touches', () => {
 it('makes foot holds with the type tool', () => {
   const { holds } = runActions(
     suggestHolds('a', 'b'),
-    { type: 'chooseTool', tool: 'type' },
+    { type: 'selectTool', tool: 'type' },
     { type: 'applyTool', holdIds: ['b'] }
   )
 
@@ -115,16 +115,16 @@ it('makes foot holds with the type tool', () => {
 
 it('stops erasing when a rating is chosen', () => {
   const { state } = runActions(
-    { type: 'chooseTool', tool: 'erase' },
-    { type: 'chooseDifficulty', difficulty: 3 }
+    { type: 'selectTool', tool: 'erase' },
+    { type: 'selectDifficulty', difficulty: 3 }
   )
 
   expect(state.tool).toBe('rate')
 })
 
 it('clears the selection when the tool changes', () => {
-  const { state } = runActions(placeHold('a'), {
-    type: 'chooseTool',
+  const { state } = runActions(addHold('a'), {
+    type: 'selectTool',
     tool: 'rate'
   })
 
@@ -134,7 +134,7 @@ it('clears the selection when the tool changes', () => {
 it('adds no hold beyond the limit', () => {
   const ids = Array.from({ length: MAX_HOLD_COUNT }, (_, index) => `${index}`)
 
-  expect(runActions(placeHold('a'), suggestHolds(...ids)).holds).toHaveLength(
+  expect(runActions(addHold('a'), suggestHolds(...ids)).holds).toHaveLength(
     MAX_HOLD_COUNT
   )
 })

@@ -43,7 +43,7 @@ it.each([0, 1000])('keeps a hold valid when it is scaled by %d', scale => {
 })
 
 describe('getExtendedBounds', () => {
-  it('leaves room beyond a marker that is already off the photo', () => {
+  it('adds a margin beyond a marker that is already outside the photo', () => {
     const hold = createTestHold({ x: -0.18, radius: 0.02 })
 
     expect(getExtendedBounds(createTestWall(), [hold]).x).toBeCloseTo(-0.3)

@@ -31,7 +31,7 @@ export const holdEditor = {
   larger: 'Larger',
   deleteHold: 'Delete hold',
   tooFewHolds: 'Add at least {{min}} holds',
-  holdsToGo: '{{count}} more to go.',
+  remainingHolds: '{{count}} more to go.',
   tooManyHolds: 'A wall can have at most {{max, number}} holds',
   suggest: 'Suggest holds',
   suggesting: 'Finding holds…',

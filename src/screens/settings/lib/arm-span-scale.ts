@@ -23,7 +23,7 @@ export function convertFromStepCount(stepCount: number, units: Units): number {
   )
 }
 
-/** People know their arm span in feet and inches, not in decimal feet. */
+/** Uses feet and inches for imperial `units`, unlike formatLength's decimal feet. */
 export function formatStepCount(stepCount: number, units: Units): string {
   if (units === 'metric')
     return formatLength(convertFromStepCount(stepCount, units), units)

@@ -7,7 +7,7 @@ import { t } from '@/lib/i18n'
 
 export type DestructiveAction = 'reset' | 'delete'
 
-/** Says what `action` deletes. It counts on demand, so that Wall home does not recount after every write. */
+/** Describes what `action` deletes. It queries on demand, so that Wall home does not recount after every write. */
 export function getDeletionMessage(
   store: DataStore,
   wall: Wall,

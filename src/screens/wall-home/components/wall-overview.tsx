@@ -8,12 +8,15 @@ import { countProblems } from '@/data/client/queries/problems'
 import type { Wall } from '@/data/shared/wall'
 import { t } from '@/lib/i18n'
 
-interface WallFactsProps {
+interface WallOverviewProps {
   wall: Wall
   holdCount: number
 }
 
-export function WallFacts({ wall, holdCount }: WallFactsProps): ReactElement {
+export function WallOverview({
+  wall,
+  holdCount
+}: WallOverviewProps): ReactElement {
   const { formatLength } = useFormatters()
   const problemCount = useDatabaseQuery(countProblems, wall.id)
   const counts = [
