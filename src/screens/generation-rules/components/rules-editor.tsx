@@ -27,6 +27,7 @@ import { removeRules, setRule } from '@/lib/problem/rules'
 
 import { LimitsForm } from './limits-form'
 import { type HoldTool, toggleHoldRule } from '../lib/hold-rules'
+import { trimPath } from '../lib/trim-path'
 import { usePathDrawing } from '../lib/use-path-drawing'
 
 const TOOL_OPTIONS = (
@@ -55,9 +56,10 @@ export function RulesEditor({
 
   const saveRules = (nextRules: GenRule[]): void =>
     saveInputs({ rules: nextRules })
-  const { strokePoints, dragOverride } = usePathDrawing(points =>
+  const { strokePoints, dragOverride } = usePathDrawing(stroke => {
+    const points = trimPath(layout, stroke)
     saveRules(setRule(rules, { kind: 'path', payload: { points } }))
-  )
+  })
 
   function toggleTappedHold({ imagePoint, imageSize }: CanvasTouch): void {
     const hold = findHoldAtPoint(holds, imagePoint, imageSize)
