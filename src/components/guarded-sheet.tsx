@@ -1,7 +1,9 @@
 import {
   createContext,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
   use,
   useEffect,
   useState
@@ -14,29 +16,30 @@ import { ActionButton } from './action-button'
 import { ConfirmDialog } from './confirm-dialog'
 import { FormSheet } from './form-sheet'
 
-const UnsavedTextContext = createContext<
-  ((hasUnsavedText: boolean) => void) | null
->(null)
+/** Updates the number of forms that have unsaved text. */
+const UnsavedCountContext = createContext<Dispatch<
+  SetStateAction<number>
+> | null>(null)
 
 /** Makes the parent GuardedSheet ask before it closes, while `hasUnsavedText` is true. */
 export function useUnsavedTextGuard(hasUnsavedText: boolean): void {
-  const setHasUnsavedText = use(UnsavedTextContext)
-  if (!setHasUnsavedText)
+  const setUnsavedCount = use(UnsavedCountContext)
+  if (!setUnsavedCount)
     throw new Error('useUnsavedTextGuard requires a parent GuardedSheet')
 
   useEffect(() => {
-    setHasUnsavedText(hasUnsavedText)
-    return () => setHasUnsavedText(false)
-  }, [hasUnsavedText, setHasUnsavedText])
+    if (!hasUnsavedText) return
+    setUnsavedCount(count => count + 1)
+    return () => setUnsavedCount(count => count - 1)
+  }, [hasUnsavedText, setUnsavedCount])
 }
 
 interface GuardedSheetProps {
   isOpen: boolean
   title: string
-  /** The title of the confirmation dialog. */
   discardTitle: string
+  discardMessage: string
   onClose: () => void
-  /** At most one mounted descendant calls useUnsavedTextGuard. */
   children: ReactNode
 }
 
@@ -45,11 +48,13 @@ export function GuardedSheet({
   isOpen,
   title,
   discardTitle,
+  discardMessage,
   onClose,
   children
 }: GuardedSheetProps): ReactElement {
-  const [hasUnsavedText, setHasUnsavedText] = useState(false)
+  const [unsavedCount, setUnsavedCount] = useState(0)
   const [isDialogOpen, setIsDialogOpen] = useState(false)
+  const hasUnsavedText = unsavedCount > 0
 
   function openDialog(): void {
     Keyboard.dismiss()
@@ -69,14 +74,14 @@ export function GuardedSheet({
         isDismissible={!hasUnsavedText}
         onClose={hasUnsavedText ? openDialog : onClose}
       >
-        <UnsavedTextContext value={setHasUnsavedText}>
+        <UnsavedCountContext value={setUnsavedCount}>
           {children}
-        </UnsavedTextContext>
+        </UnsavedCountContext>
       </FormSheet>
       <ConfirmDialog
         isOpen={isDialogOpen}
         title={discardTitle}
-        message={t('common.unsavedChanges.hint')}
+        message={discardMessage}
         cancelLabel={t('common.unsavedChanges.keepEditing')}
         onCancel={() => setIsDialogOpen(false)}
       >

@@ -50,6 +50,7 @@ export function LogAscentSheet({
         isOpen={isOpen}
         title={t(ascent ? 'ascents.edit' : 'ascents.log')}
         discardTitle={t('ascents.discardTitle')}
+        discardMessage={t('common.unsavedChanges.hint')}
         onClose={onClose}
       >
         <AscentForm

@@ -31,44 +31,45 @@ export function TagPicker({
     onChange(toggleItem(selectedTagIds, tagId))
   }
 
-  if (isManaging) {
-    return (
-      <TagManager
-        tags={tags}
-        onDeleted={tagId => setTagSelected(tagId, false)}
-        onClose={() => setIsManaging(false)}
-      />
-    )
-  }
   return (
-    <View className="gap-3">
-      {hasTags ? (
-        <View className="flex-row flex-wrap gap-x-2">
-          {tags.map(({ id, name }) => {
-            const isSelected = selectedTagIds.includes(id)
-            return (
-              <ChoiceChip
-                key={id}
-                role="checkbox"
-                label={name}
-                isSelected={isSelected}
-                trailingIcon={isSelected ? 'check' : undefined}
-                onPress={() => setTagSelected(id, !isSelected)}
-              />
-            )
-          })}
-        </View>
-      ) : (
-        <Text className="text-sm text-muted">{t('tags.empty')}</Text>
-      )}
-      <TagNameForm onSaved={tagId => setTagSelected(tagId, true)} />
-      {hasTags && (
-        <ActionButton
-          variant="tertiary"
-          label={t('tags.manage')}
-          onPress={() => setIsManaging(true)}
+    <>
+      {isManaging && (
+        <TagManager
+          tags={tags}
+          onDeleted={tagId => setTagSelected(tagId, false)}
+          onClose={() => setIsManaging(false)}
         />
       )}
-    </View>
+      {/* Stays mounted, so that TagNameForm keeps its text. */}
+      <View className={isManaging ? 'hidden' : 'gap-3'}>
+        {hasTags ? (
+          <View className="flex-row flex-wrap gap-x-2">
+            {tags.map(({ id, name }) => {
+              const isSelected = selectedTagIds.includes(id)
+              return (
+                <ChoiceChip
+                  key={id}
+                  role="checkbox"
+                  label={name}
+                  isSelected={isSelected}
+                  trailingIcon={isSelected ? 'check' : undefined}
+                  onPress={() => setTagSelected(id, !isSelected)}
+                />
+              )
+            })}
+          </View>
+        ) : (
+          <Text className="text-sm text-muted">{t('tags.empty')}</Text>
+        )}
+        <TagNameForm onSaved={tagId => setTagSelected(tagId, true)} />
+        {hasTags && (
+          <ActionButton
+            variant="tertiary"
+            label={t('tags.manage')}
+            onPress={() => setIsManaging(true)}
+          />
+        )}
+      </View>
+    </>
   )
 }

@@ -90,6 +90,7 @@ export function ProblemHeader({
         isOpen={isTagSheetOpen}
         title={t('tags.title')}
         discardTitle={t('tags.discardTitle')}
+        discardMessage={t('tags.discardMessage')}
         onClose={() => setIsTagSheetOpen(false)}
       >
         <TagPicker selectedTagIds={problem.tagIds} onChange={saveTags} />

@@ -78,7 +78,7 @@ export function ProblemOverview({
       <CompactLegend />
       <Text
         role="heading"
-        className="-mb-1.5 px-1 text-xl font-bold text-foreground"
+        className="-mb-1.5 px-1 text-lg leading-6 font-semibold text-foreground"
       >
         {problem.name}
       </Text>

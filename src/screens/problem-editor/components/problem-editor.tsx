@@ -84,6 +84,7 @@ export function ProblemEditor({
         isOpen={openSheet === 'details'}
         title={t('editor.details.title')}
         discardTitle={t('tags.discardTitle')}
+        discardMessage={t('tags.discardMessage')}
         onClose={() => setOpenSheet(null)}
       >
         <DetailsForm editor={editor} />

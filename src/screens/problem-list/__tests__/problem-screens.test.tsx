@@ -234,7 +234,7 @@ describe('list', () => {
 })
 
 describe('detail', () => {
-  const DISCARD_TAG_TITLE = 'Discard the tag name that you typed?'
+  const DISCARD_TAG_TITLE = 'Discard this tag name?'
 
   async function openTagSheet() {
     await openProblemList({ settings: { proUnlocked: 'true' } })
@@ -282,6 +282,18 @@ describe('detail', () => {
     await pressButton('Close')
 
     expect(screen.queryByText(DISCARD_TAG_TITLE)).toBeNull()
+  })
+
+  it('keeps a typed tag name while tags are being renamed', async () => {
+    await openTagSheet()
+    await enterText('New tag', 'Crimpy')
+    await pressButton('Add tag')
+    await enterText('New tag', 'Dyno')
+
+    await pressButton('Rename or delete tags')
+    await pressButton('Back to choosing tags')
+
+    expect(screen.getByLabelText('New tag')).toHaveDisplayValue('Dyno')
   })
 
   it('explains the foot rule in the legend', async () => {
