@@ -37,9 +37,18 @@ jest.mock('expo-crypto', () => {
 // On Android, importing the picker throws unless its native modules are registered.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn()
+}))
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn()
+}))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 // expo-sqlite has no mock of its own. test/expo-sqlite-client.ts supplies a client.
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }))
+// On Android, each symbol would load its font and then render outside act().
+jest.mock('expo-symbols', () => ({ SymbolView: 'SymbolView' }))
 jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),
   useCSSVariable: names =>
@@ -48,3 +57,8 @@ jest.mock('uniwind', () => ({
 
 // FlashList's setup mocks its measurements, and also replaces it with an export that does not exist.
 jest.dontMock('@shopify/flash-list')
+
+// Animations end at once, instead of rendering frames outside act().
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
+  value: true
+})

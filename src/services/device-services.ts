@@ -6,7 +6,7 @@ import { deviceFileSharing } from './file-sharing'
 import { createDeviceImageFiles } from './image-files'
 import { deviceNetworkStatus } from './network-status'
 import { createImageStorage } from './photo-encoder'
-import { devicePhotoPicker } from './photo-picker'
+import { createDevicePhotoPicker } from './photo-picker'
 import { timerScheduler } from './scheduler'
 import { deviceSecureStorage } from './secure-storage'
 import type { Services } from './services'
@@ -16,12 +16,13 @@ import { createSettingsStorage } from './settings-storage'
 export function createDeviceServices(
   apiUrl: string
 ): Omit<Services, 'entitlements' | 'crashReporter'> {
+  const imageFiles = createDeviceImageFiles()
   return {
     openDatabase: openDeviceDatabase,
     settingsStorage: createSettingsStorage(),
     secureStorage: deviceSecureStorage,
-    imageStorage: createImageStorage(createDeviceImageFiles()),
-    photoPicker: devicePhotoPicker,
+    imageStorage: createImageStorage(imageFiles),
+    photoPicker: createDevicePhotoPicker(imageFiles),
     DatePicker: DeviceDatePicker,
     fileSharing: deviceFileSharing,
     networkStatus: deviceNetworkStatus,
