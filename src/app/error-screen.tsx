@@ -16,7 +16,7 @@ export function ErrorScreen({
   onRetry
 }: ErrorScreenProps): ReactElement {
   return (
-    <View className="flex-1 pt-safe pb-safe">
+    <View className="flex-1 pt-safe">
       <StatusView
         illustration="warning"
         title={t(`errors.${cause}.title`)}

@@ -1,6 +1,6 @@
 import { Dialog } from 'heroui-native'
-import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { Keyboard, ScrollView, View } from 'react-native'
 
 import { t } from '@/lib/i18n'
 
@@ -24,13 +24,19 @@ export function ConfirmDialog({
   onCancel,
   children
 }: ConfirmDialogProps): ReactElement {
+  // The keyboard is drawn above the dialog, and would cover its buttons.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss()
+  }, [isOpen])
+
   return (
     <Dialog isOpen={isOpen} onOpenChange={onCancel}>
-      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
+      {/* A modal portal would hide the dialog from VoiceOver: HeroUI moves it to a sibling view. */}
+      <Dialog.Portal>
         <Dialog.Overlay />
         <Dialog.Content
           isSwipeable={false}
-          className="w-full max-w-sm self-center"
+          className="max-h-[85vh] w-full max-w-sm self-center"
         >
           <ScrollView bounces={false} contentContainerClassName="gap-5">
             <View className="gap-1.5">

@@ -4,7 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
   use,
-  useEffect,
+  useLayoutEffect,
   useRef,
   useState
 } from 'react'
@@ -30,7 +30,7 @@ interface FormSheetProps {
   onClose: () => void
   /** Called after the closing animation, when another sheet can open. */
   onDidClose?: () => void
-  /** With false, only the close button closes the sheet, so a stray swipe loses no text. */
+  /** With false, a swipe or the back button only calls `onClose`, which can ask first. */
   isDismissible?: boolean
   /** Stays visible while the content scrolls. */
   footer?: ReactElement
@@ -49,9 +49,16 @@ function PresentedSheet({
 }: FormSheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetRef>(null)
   const scrollRef = useRef<ScrollView>(null)
+  const isDismissingRef = useRef(false)
 
-  useEffect(() => {
-    if (!isOpen) void sheetRef.current?.dismiss()
+  // The cleanup also runs on unmount, after which iOS would keep the sheet on screen.
+  useLayoutEffect(() => {
+    if (!isOpen) return
+    const sheet = sheetRef.current
+    return () => {
+      // Android dismisses an unmounted sheet itself, and then rejects.
+      if (!isDismissingRef.current) sheet?.dismiss().catch(() => {})
+    }
   }, [isOpen])
 
   const header = (
@@ -78,6 +85,11 @@ function PresentedSheet({
       dismissible={isDismissible}
       initialDetentIndex={0}
       style={SHRINK_STYLE}
+      // Without this handler, Android's back button closes the screen under the sheet.
+      onDismissAttempt={() => onClose()}
+      onWillDismiss={() => {
+        isDismissingRef.current = true
+      }}
       onDidDismiss={onDidClose}
     >
       <GestureHandlerRootView style={SHRINK_STYLE}>

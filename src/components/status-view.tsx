@@ -23,7 +23,7 @@ export function StatusView({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-5 p-6"
+      contentContainerClassName="grow items-center justify-center gap-5 p-6 pb-safe-offset-6"
     >
       {typeof illustration === 'string' ? (
         <View className="size-20 items-center justify-center rounded-full bg-accent-soft">
