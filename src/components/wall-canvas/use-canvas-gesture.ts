@@ -117,6 +117,8 @@ export function useCanvasGesture(
     // Decided at touch-down, before the same two fingers can start a pan.
     .onTouchesDown(({ allTouches }) => {
       'worklet'
+      // iOS sends no onFinalize when two fingers lift without pinching.
+      if (allTouches.length === 1) isPinchOverridden.set(false)
       if (allTouches.length !== 2) return
       focalPoint.set(getMidpoint(allTouches))
       const touch = createTouch(focalPoint.get())
