@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { t } from '@/lib/i18n'
 
 import { ActionButton } from './action-button'
+import { ScreenHeader } from './navigation/screen-header'
 import { useCloseScreen } from './navigation/use-close-screen'
 import { StatusView } from './status-view'
 
@@ -10,12 +11,16 @@ import { StatusView } from './status-view'
 export function DeletedItemView(): ReactElement {
   const closeScreen = useCloseScreen()
   return (
-    <StatusView
-      illustration="delete"
-      title={t('common.deletedItem.title')}
-      hint={t('common.deletedItem.hint')}
-    >
-      <ActionButton label={t('common.back')} onPress={closeScreen} />
-    </StatusView>
+    <>
+      {/* Removes the deleted item's title and menu. */}
+      <ScreenHeader title="" />
+      <StatusView
+        illustration="delete"
+        title={t('common.deletedItem.title')}
+        hint={t('common.deletedItem.hint')}
+      >
+        <ActionButton label={t('common.back')} onPress={closeScreen} />
+      </StatusView>
+    </>
   )
 }

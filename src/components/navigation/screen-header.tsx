@@ -56,7 +56,7 @@ export function ScreenHeader({
         )}
       </View>
     )
-    const hasButtons = helpTopic !== undefined || menuActions !== undefined
+    const hasButtons = Boolean(children || helpTopic || menuActions)
     navigation.setOptions({
       title,
       headerRight: hasButtons ? () => buttons : undefined
