@@ -9,3 +9,13 @@ textarea {
 input[autocomplete='one-time-code'] {
   opacity: 0;
 }
+
+/* A native header truncates its title to fit between its buttons. */
+div:has(> h1[aria-level]) {
+  flex-shrink: 1;
+}
+
+div:has(> h1[aria-level]) + div,
+div:has(+ div > h1[aria-level]) {
+  min-width: max-content;
+}

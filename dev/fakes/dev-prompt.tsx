@@ -1,6 +1,12 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet'
 import { type ReactElement, useEffect, useState } from 'react'
-import { DeviceEventEmitter, Pressable, Text, View } from 'react-native'
+import {
+  DeviceEventEmitter,
+  Pressable,
+  StyleSheet,
+  Text,
+  View
+} from 'react-native'
 
 const PROMPT_EVENT = 'devPrompt'
 
@@ -31,26 +37,23 @@ export function DevPromptHost(): ReactElement | null {
   if (!prompt) return null
   return (
     <TrueSheetOverlay>
-      <View className="flex-1 justify-end bg-backdrop">
-        <View
-          role="dialog"
-          aria-label={prompt.title}
-          className="gap-2 rounded-t-3xl bg-indigo-950 p-5 pb-10"
-        >
-          <Text className="pb-2 text-center text-lg font-semibold text-white">
-            {prompt.title}
-          </Text>
+      <View style={styles.backdrop}>
+        <View role="dialog" aria-label={prompt.title} style={styles.sheet}>
+          <Text style={styles.title}>{prompt.title}</Text>
           {prompt.options.map(option => (
             <Pressable
               key={option}
               role="button"
-              className="min-h-11 items-center justify-center rounded-xl bg-white/15 active:opacity-60"
+              style={({ pressed }) => [
+                styles.option,
+                pressed && styles.pressed
+              ]}
               onPress={() => {
                 setPrompt(null)
                 prompt.onSelect(option)
               }}
             >
-              <Text className="text-base text-white">{option}</Text>
+              <Text style={styles.label}>{option}</Text>
             </Pressable>
           ))}
         </View>
@@ -58,3 +61,25 @@ export function DevPromptHost(): ReactElement | null {
     </TrueSheetOverlay>
   )
 }
+
+// Tailwind generates only the classes that src/ uses.
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#0008' },
+  sheet: { gap: 8, padding: 20, paddingBottom: 56, backgroundColor: '#1e1b4b' },
+  title: {
+    paddingBottom: 8,
+    textAlign: 'center',
+    color: 'white',
+    fontSize: 18,
+    fontWeight: '600'
+  },
+  option: {
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    backgroundColor: '#3730a3'
+  },
+  pressed: { opacity: 0.6 },
+  label: { color: 'white', fontSize: 16 }
+})
