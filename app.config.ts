@@ -5,6 +5,9 @@ import { version } from './package.json'
 const isDevelopment = process.env.APP_VARIANT === 'development'
 const applicationId = isDevelopment ? 'app.spraysmith.dev' : 'app.spraysmith'
 
+/** Both stores reject an upload whose build number is not higher than the last. */
+const BUILD_NUMBER = 1
+
 /** Expo's template and the libraries declare these, and the app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
@@ -65,6 +68,7 @@ const config: ExpoConfig = {
   primaryColor: '#C2410C',
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     privacyManifests,
@@ -75,6 +79,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
