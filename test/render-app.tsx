@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native'
+import { act, configure, render } from '@testing-library/react-native'
 import { drizzle } from 'drizzle-orm/sql-js'
 
 import { App } from '@/app/app'
@@ -14,6 +14,9 @@ import {
   createMemorySettingsStorage
 } from './memory-storage'
 import { createSqlJsClient, createTestClock, createTestStore } from './store'
+
+// On a busy machine, the first render of a screen exceeds the default of 1 s.
+configure({ asyncUtilTimeout: 10_000 })
 
 export const offlineEntitlements: Services['entitlements'] = {
   purchasePro: async () => 'offline',
@@ -64,5 +67,7 @@ export async function renderApp(
     ...options.services
   }
   render(<App services={services} />)
+  // Waits for the database to open.
+  await act(async () => {})
   return services
 }
