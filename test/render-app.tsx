@@ -60,7 +60,7 @@ export async function renderApp(
       secureStorage,
       networkStatus
     }),
-    entitlements: offlineEntitlements,
+    entitlements: { ...offlineEntitlements },
     crashReporter: { reportError: jest.fn(), addBreadcrumb: jest.fn() },
     clock: createTestClock(),
     scheduler: timerScheduler,
