@@ -17,9 +17,9 @@ const OUTLINE_WIDTH_RATIO = 1.75
 
 const HOLD_IDS_BY_ROLE: Record<HoldRole, string[]> = {
   start: ['98', '104'],
-  hand: ['78', '66', '49', '34', '22'],
+  hand: ['78', '66', '49', '34'],
   foot: ['134', '135'],
-  end: ['5']
+  end: ['14']
 }
 
 const MARKERS = HOLD_ROLES.flatMap(role =>
