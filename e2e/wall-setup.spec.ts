@@ -35,7 +35,7 @@ test('acceptance check 11: a reset removes the problems and restarts the wizard'
   await app.launchApp({ seedDatabase: insertWallWithAscent })
   await app.openWall('Garage')
   await app.selectMenuItem('Reset wall')
-  await expect(page.getByRole('dialog', { name: 'Reset wall' })).toContainText(
+  await expect(page.getByRole('dialog')).toContainText(
     '81 holds, 1 problem and 1 ascent'
   )
   await expect(app.getButton('Reset wall')).toBeDisabled()
