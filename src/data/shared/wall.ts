@@ -16,7 +16,6 @@ import {
 } from './limits'
 
 export const WALL_TYPES = ['home', 'spray', 'board', 'training'] as const
-export type WallType = (typeof WALL_TYPES)[number]
 
 export const WALL_STATUSES = ['draft', 'ready'] as const
 
