@@ -83,7 +83,12 @@ const walls = {
   downloadWall: procedure
     .route({ method: 'GET', path: '/walls/{code}' })
     .input(shareParamsSchema)
-    .output(z.object({ wall: portableWallSchema, imageUrl: z.string() })),
+    // The server returns the stored JSON as a stream, and the client parses it.
+    .output(
+      z
+        .unknown()
+        .pipe(z.object({ wall: portableWallSchema, imageUrl: z.string() }))
+    ),
   downloadImage: procedure
     .route({ method: 'GET', path: getImagePath('{code}') })
     .input(shareParamsSchema)

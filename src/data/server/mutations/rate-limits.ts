@@ -16,6 +16,7 @@ const RATE_LIMITS = {
   signInAttemptsPerEmail: { maxCount: 30, windowMinutes: 15 },
   uploadsPerAddress: { maxCount: 120, windowMinutes: 60 },
   uploadsPerUser: { maxCount: 40, windowMinutes: 60 },
+  lookupsPerAddress: { maxCount: 300, windowMinutes: 10 },
   lookupsPerUser: { maxCount: 60, windowMinutes: 10 },
   purchaseChecksPerAddress: { maxCount: 60, windowMinutes: 10 }
 } as const
@@ -61,9 +62,7 @@ export async function consumeRateLimits(
     const retryAfterSeconds = differenceInSeconds(
       counter.expiresAt,
       context.now,
-      {
-        roundingMethod: 'ceil'
-      }
+      { roundingMethod: 'ceil' }
     )
     context.resHeaders?.set('retry-after', String(retryAfterSeconds))
     throw new ORPCError('TOO_MANY_REQUESTS', { data: { retryAfterSeconds } })

@@ -1,6 +1,5 @@
 import { desc, eq, sql } from 'drizzle-orm'
 
-import type { PortableWall } from '@/data/shared/portable-wall'
 import type { ShareSummary } from '@/data/shared/share'
 
 import { type Database, memoizeQuery } from '../database'
@@ -8,18 +7,18 @@ import { shares } from '../schema'
 
 const getWallQuery = memoizeQuery(database =>
   database
-    .select({ wall: shares.wall })
+    .select({ wallJson: sql<string>`${shares.wall}::text` })
     .from(shares)
     .where(eq(shares.code, sql.placeholder('code')))
     .prepare('find_wall')
 )
 
-export async function findSharedWall(
+export async function findSharedWallJson(
   database: Database,
   code: string
-): Promise<PortableWall | null> {
+): Promise<string | null> {
   const [row] = await getWallQuery(database).execute({ code })
-  return row?.wall ?? null
+  return row?.wallJson ?? null
 }
 
 export async function findSharedImage(

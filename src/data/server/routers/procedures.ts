@@ -21,8 +21,8 @@ export async function authenticateRequest({
   throw new ORPCError('UNAUTHORIZED')
 }
 
-// NaN turns off output validation, which would traverse every hold at each
-// look-up. Walls are validated on upload, and the client validates responses.
+// NaN turns off output validation, so that a wall can be sent without parsing
+// it. Walls are validated on upload, and the client validates responses.
 export const publicApi = implement(apiContract, {
   initialOutputValidationIndex: Number.NaN
 }).$context<RequestContext>()

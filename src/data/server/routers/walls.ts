@@ -1,16 +1,37 @@
 import { getImagePath, JPEG_MEDIA_TYPE } from '@/data/shared/api-contract'
 
 import { authenticatedApi } from './procedures'
+import type { RequestContext } from '../context'
 import { consumeRateLimits } from '../mutations/rate-limits'
 import { deleteShare, insertShare, saveReport } from '../mutations/shares'
-import { findSharedImage, findSharedWall } from '../queries/shares'
+import { findSharedImage, findSharedWallJson } from '../queries/shares'
 import { parseWallUpload } from '../wall-upload'
 
 /** For every procedure whose response reveals whether a share code exists. */
 const lookupApi = authenticatedApi.walls.use(async ({ context, next }) => {
-  await consumeRateLimits(context, [['lookupsPerUser', context.userId]])
+  // In this order, one account cannot exhaust the limit of a shared address.
+  await consumeRateLimits(context, [
+    ['lookupsPerUser', context.userId],
+    ['lookupsPerAddress', context.clientAddress]
+  ])
   return next()
 })
+
+/** oRPC sends a stream unchanged, with the headers in `resHeaders`. */
+function createJsonStream(
+  { resHeaders }: RequestContext,
+  json: string
+): ReadableStream {
+  const bytes = Buffer.from(json)
+  resHeaders?.set('content-type', 'application/json')
+  resHeaders?.set('content-length', String(bytes.length))
+  return new ReadableStream({
+    start(controller) {
+      controller.enqueue(bytes)
+      controller.close()
+    }
+  })
+}
 
 const uploadWall = authenticatedApi.walls.uploadWall.handler(
   async ({ context, input, errors }) => {
@@ -27,10 +48,14 @@ const uploadWall = authenticatedApi.walls.uploadWall.handler(
 
 const downloadWall = lookupApi.downloadWall.handler(
   async ({ context, input, errors }) => {
-    const wall = await findSharedWall(context.database, input.code)
-    if (!wall) throw errors.SHARE_NOT_FOUND()
+    const wallJson = await findSharedWallJson(context.database, input.code)
+    if (!wallJson) throw errors.SHARE_NOT_FOUND()
     const imageUrl = context.environment.PUBLIC_URL + getImagePath(input.code)
-    return { wall, imageUrl }
+    // Parsing and serializing the holds would be the largest cost of a look-up.
+    return createJsonStream(
+      context,
+      `{"wall":${wallJson},"imageUrl":${JSON.stringify(imageUrl)}}`
+    )
   }
 )
 
