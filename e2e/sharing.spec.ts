@@ -2,7 +2,7 @@ import { listHolds } from '@/data/client/queries/holds'
 import { countProblems } from '@/data/client/queries/problems'
 import { listWallSummaries } from '@/data/client/queries/walls'
 import { type ApiServer, shareWall, signIn } from '@/test/api-fixtures'
-import { startTestServer } from '@/test/api-server'
+import { startFakeTestServer, startTestServer } from '@/test/api-server'
 
 import {
   completeSignIn,
@@ -13,8 +13,6 @@ import { AppDriver } from './support/app-driver'
 import { findExampleHold, insertExampleWall } from './support/example-wall'
 import { test as appTest, expect } from './support/fixtures'
 import { DATABASE_PATH, FILE_CACHE_NAME } from '../dev/browser/storage-keys'
-import { startFakeServer } from '../dev/server/fake-server'
-import { fetchIssuedCode } from '../dev/server/issued-code'
 
 const SHARE_CODE_PATTERN = /^[A-Z\d]{4}-[A-Z\d]{4}$/
 
@@ -26,14 +24,10 @@ const test = appTest.extend<{ realServer: ApiServer; fakeServer: ApiServer }>({
     await server.stop()
   },
   fakeServer: async ({ app }, provideFixture) => {
-    const { url, stop } = await startFakeServer()
-    await connectToServer(app, url)
-    await provideFixture({
-      url,
-      stop,
-      readCode: async email => (await fetchIssuedCode(url, email))!
-    })
-    await stop()
+    const server = await startFakeTestServer()
+    await connectToServer(app, server.url)
+    await provideFixture(server)
+    await server.stop()
   }
 })
 

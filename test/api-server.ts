@@ -10,6 +10,8 @@ import type { ApiServer } from './api-fixtures'
 import { findFreePort, LOOPBACK_HOST } from './loopback'
 import { createTestDatabase, type TestDatabase } from './postgres'
 import { type SmtpInbox, startSmtpInbox } from './smtp-inbox'
+import { startFakeServer } from '../dev/server/fake-server'
+import { fetchIssuedCode } from '../dev/server/issued-code'
 
 /** What the instances of one deployment share. */
 export interface BackingServices {
@@ -95,5 +97,14 @@ export async function startTestServer(
       await server.stop()
       await services.stop()
     }
+  }
+}
+
+export async function startFakeTestServer(): Promise<ApiServer> {
+  const { url, stop } = await startFakeServer()
+  return {
+    url,
+    stop,
+    readCode: async email => (await fetchIssuedCode(url, email))!
   }
 }

@@ -37,7 +37,6 @@ interface MockResponse {
 }
 
 export interface StoreMock {
-  /** Server settings that point both store APIs at this mock. */
   variables: Record<string, string>
   records: StoreRecords
   stop(): Promise<void>
@@ -45,6 +44,23 @@ export interface StoreMock {
 
 function exportPem(privateKey: KeyObject): string {
   return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString()
+}
+
+/** Returns server settings that point both store APIs at `url`. */
+export function createStoreVariables(url: string): Record<string, string> {
+  return {
+    APP_STORE_BUNDLE_ID: APPLICATION_ID,
+    APP_STORE_ISSUER_ID: ISSUER_ID,
+    APP_STORE_KEY_ID: KEY_ID,
+    APP_STORE_PRIVATE_KEY: exportPem(appleKeys.privateKey),
+    APP_STORE_API_URL: `${url}/production`,
+    APP_STORE_SANDBOX_API_URL: `${url}/sandbox`,
+    GOOGLE_PLAY_PACKAGE_NAME: APPLICATION_ID,
+    GOOGLE_PLAY_CLIENT_EMAIL: CLIENT_EMAIL,
+    GOOGLE_PLAY_PRIVATE_KEY: exportPem(googleKeys.privateKey),
+    GOOGLE_PLAY_API_URL: url,
+    GOOGLE_PLAY_TOKEN_URL: `${url}/token`
+  }
 }
 
 async function getAppStoreResponse(
@@ -149,19 +165,7 @@ export async function startStoreMock(): Promise<StoreMock> {
 
   return {
     records,
-    variables: {
-      APP_STORE_BUNDLE_ID: APPLICATION_ID,
-      APP_STORE_ISSUER_ID: ISSUER_ID,
-      APP_STORE_KEY_ID: KEY_ID,
-      APP_STORE_PRIVATE_KEY: exportPem(appleKeys.privateKey),
-      APP_STORE_API_URL: `${url}/production`,
-      APP_STORE_SANDBOX_API_URL: `${url}/sandbox`,
-      GOOGLE_PLAY_PACKAGE_NAME: APPLICATION_ID,
-      GOOGLE_PLAY_CLIENT_EMAIL: CLIENT_EMAIL,
-      GOOGLE_PLAY_PRIVATE_KEY: exportPem(googleKeys.privateKey),
-      GOOGLE_PLAY_API_URL: url,
-      GOOGLE_PLAY_TOKEN_URL: `${url}/token`
-    },
+    variables: createStoreVariables(url),
     async stop() {
       await once(server.close(), 'close')
     }

@@ -13,6 +13,8 @@ export interface TcpProxy {
   startOutage(): void
   /** Until endOutage, drops each connection at the moment when it sends `text`. */
   dropConnectionsOn(text: string): void
+  /** Until endOutage, withholds a connection's responses after it sends `text`. */
+  stallConnectionsOn(text: string): void
   endOutage(): void
   stop(): Promise<void>
 }
@@ -22,7 +24,8 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const target = new URL(targetUrl)
   const sockets = new Set<Socket>()
   let isAvailable = true
-  let triggerText: string | null = null
+  let dropText: string | null = null
+  let stallText: string | null = null
 
   const server = createServer(socket => {
     if (!isAvailable) return socket.destroy()
@@ -32,7 +35,8 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
       target.hostname
     )
     socket.on('data', chunk => {
-      if (triggerText && chunk.includes(triggerText)) upstream.destroy()
+      if (dropText && chunk.includes(dropText)) upstream.destroy()
+      if (stallText && chunk.includes(stallText)) upstream.unpipe(socket)
     })
     pipeline(socket, upstream, socket, () => sockets.delete(socket))
   })
@@ -48,11 +52,15 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     url: url.href,
     startOutage,
     dropConnectionsOn(text) {
-      triggerText = text
+      dropText = text
+    },
+    stallConnectionsOn(text) {
+      stallText = text
     },
     endOutage() {
       isAvailable = true
-      triggerText = null
+      dropText = null
+      stallText = null
     },
     async stop() {
       startOutage()

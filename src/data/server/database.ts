@@ -4,7 +4,9 @@ import { Pool } from 'pg'
 import type { Logger } from 'pino'
 
 /** Below the app's 8 s timeout, so that an outage is reported as a server error. */
-const DATABASE_TIMEOUT_MS = 7_000
+export const DATABASE_TIMEOUT_MS = 7_000
+/** PostgreSQL would otherwise keep the connection and the locks of an abandoned query. */
+const STATEMENT_TIMEOUT_MS = 6_000
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const
 
 export type Transaction = PgDatabase<NodePgQueryResultHKT>
@@ -17,7 +19,11 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
-    query_timeout: DATABASE_TIMEOUT_MS
+    query_timeout: DATABASE_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    // An unresponsive database never closes a connection, which would block shutdown.
+    allowExitOnIdle: true
   })
   // An 'error' event without a listener ends the process. The pool emits it for
   // an idle client, and a checked-out client emits it and rejects its query.
@@ -27,8 +33,8 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
 }
 
 /**
- * Discards the connection after a failure. On a pool, Drizzle's own
- * transaction leaks the connection when BEGIN fails, which exhausts the pool.
+ * Rolls back by closing the connection. Drizzle's own transaction leaks the
+ * connection when BEGIN fails, and waits for a second timeout on ROLLBACK.
  */
 export async function runTransaction<Result>(
   database: Database,
@@ -36,9 +42,9 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect()
   try {
-    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(
-      runStatements
-    )
+    await client.query('begin')
+    const result = await runStatements(drizzle(client, DRIZZLE_CONFIG))
+    await client.query('commit')
     client.release()
     return result
   } catch (error) {

@@ -14,6 +14,8 @@ export async function sendSignInCode(
 ): Promise<void> {
   const transport = createTransport({
     url: SMTP_URL,
+    // By default, a server without STARTTLS would receive the password in clear text.
+    ...(new URL(SMTP_URL).password && { requireTLS: true }),
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

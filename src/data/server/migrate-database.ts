@@ -3,8 +3,13 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { join } from 'node:path'
 import { Client } from 'pg'
 
+import { DATABASE_TIMEOUT_MS } from './database'
+
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new Client(databaseUrl)
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS
+  })
   await client.connect()
   try {
     // Instances that deploy together wait here. The lock ends with the connection.

@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays'
+import { minutesInDay } from 'date-fns/constants'
 
 import {
   postCode,
+  postCodeRequest,
   requestCredentials,
   sendHttpRequest,
   shareWall,
@@ -13,9 +15,7 @@ import { openDatabase } from '../database'
 import { createLogger } from '../logger'
 import { deleteExpiredRows } from '../mutations/delete-expired-rows'
 
-const MINUTES_PER_DAY = 24 * 60
-
-const { startInstance } = createServerFixture()
+const { getServices, startInstance } = createServerFixture()
 
 it('mails the code from MAIL_FROM', async () => {
   const server = await startInstance({
@@ -27,6 +27,15 @@ it('mails the code from MAIL_FROM', async () => {
   expect(server.inbox.readMessage(email)).toContain(
     'From: Wall Team <team@example.com>'
   )
+})
+
+it('requires TLS when SMTP_URL has a password', async () => {
+  const server = await startInstance({
+    SMTP_URL: getServices().inbox.url.replace('//', '//user:password@')
+  })
+
+  expect((await postCodeRequest(server, 'ada@example.com')).status).toBe(503)
+  expect(server.logLines.join()).toContain('"code":"ETLS"')
 })
 
 it('stores no code, email or address in clear text before sign-in', async () => {
@@ -76,7 +85,7 @@ it.each([
     const server = await startInstance()
     const { token } = await signIn(server)
 
-    server.advanceClock(days * MINUTES_PER_DAY)
+    server.advanceClock(days * minutesInDay)
 
     const response = await sendHttpRequest(server, 'GET /account/shares', {
       token

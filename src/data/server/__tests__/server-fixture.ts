@@ -2,11 +2,10 @@ import type { ApiServer } from '@/test/api-fixtures'
 import {
   type BackingServices,
   startBackingServices,
+  startFakeTestServer,
   startServerInstance
 } from '@/test/api-server'
 
-import { startFakeServer } from '../../../../dev/server/fake-server'
-import { fetchIssuedCode } from '../../../../dev/server/issued-code'
 import type { Variables } from '../environment'
 
 interface Stoppable {
@@ -38,12 +37,8 @@ export function createServerFixture() {
     return stopAfterTest(await startServerInstance(services, overrides))
   }
 
-  async function startFake(): Promise<ApiServer> {
-    const server = stopAfterTest(await startFakeServer())
-    return {
-      ...server,
-      readCode: async email => (await fetchIssuedCode(server.url, email))!
-    }
+  async function startFake() {
+    return stopAfterTest(await startFakeTestServer())
   }
 
   const implementations: [string, () => Promise<ApiServer>][] = [
