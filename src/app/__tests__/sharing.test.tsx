@@ -148,6 +148,22 @@ describe('Share', () => {
     expect(screen.queryByText('Something went wrong')).toBeNull()
   })
 
+  it('clears a quota error when the user goes to stop a share', async () => {
+    const { api } = await launchOnlineApp()
+    api.uploadWall.mockRejectedValueOnce(new ApiError('quotaExceeded'))
+    await openShareScreen()
+    await pressButton('Share wall')
+    await expectText('You have 20 shared walls')
+
+    await pressButton('Manage shared walls')
+
+    expect(
+      screen.queryByText('You have 20 shared walls', {
+        includeHiddenElements: true
+      })
+    ).toBeNull()
+  })
+
   it('shows no code while it cannot be checked', async () => {
     await launchOnlineApp({ wall: SHARED_WALL, isSignedIn: false })
 

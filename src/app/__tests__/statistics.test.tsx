@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import type { DataStore } from '@/data/client/data-store'
 import { createMemorySettingsStorage } from '@/test/memory-storage'
-import { renderApp } from '@/test/render-app'
+import { offlineEntitlements, renderApp } from '@/test/render-app'
 import {
   emitLayout,
   pressButton,
@@ -22,14 +22,15 @@ function insertSentProblem(store: DataStore) {
 
 async function openStatistics(
   seedDatabase: (store: DataStore) => unknown,
-  settings: Record<string, string> = {}
+  settings: Record<string, string> = {},
+  entitlements = offlineEntitlements
 ) {
   const settingsStorage = createMemorySettingsStorage({
     disclaimerAcknowledged: 'true',
     proUnlocked: 'true',
     ...settings
   })
-  await renderApp({ seedDatabase, services: { settingsStorage } })
+  await renderApp({ seedDatabase, services: { settingsStorage, entitlements } })
   await pressButton(/Garage/)
   await selectMenuItem('Stats')
 }
@@ -74,4 +75,21 @@ it("summarizes the pyramid in the user's grade scale", async () => {
   expect(
     screen.getByLabelText('Grade pyramid, hardest first. 6B: 1 problem.')
   ).toBeOnTheScreen()
+})
+
+it('replaces the charts when Pro is revoked while they are open', async () => {
+  const isPro = jest.fn().mockResolvedValue(true)
+  const subscribe = jest.fn(offlineEntitlements.subscribe)
+  await openStatistics(
+    insertSentProblem,
+    {},
+    { ...offlineEntitlements, isPro, subscribe }
+  )
+  const [[notifyChange]] = subscribe.mock.calls
+
+  isPro.mockResolvedValue(false)
+  await act(async () => notifyChange())
+
+  expect(screen.getByText('Stats are part of Pro')).toBeOnTheScreen()
+  expect(screen.queryByText('Heat map')).toBeNull()
 })

@@ -1,4 +1,4 @@
-import { secondsInMinute } from 'date-fns/constants'
+import { formatDistanceStrict, secondsToMilliseconds } from 'date-fns'
 
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '@/data/shared/limits'
 import { MAX_SHARE_COUNT } from '@/data/shared/share'
@@ -27,6 +27,12 @@ function getMessageKey(error: Error): MessageKey {
   return error.kind === 'timeout' ? 'unreachable' : error.kind
 }
 
+function formatDelay(seconds: number): string {
+  return formatDistanceStrict(0, secondsToMilliseconds(seconds), {
+    roundingMethod: 'ceil'
+  })
+}
+
 /** Returns what went wrong and what to do next, in the user's words. */
 export function describeApiError(error: Error): ErrorMessage {
   const key = getMessageKey(error)
@@ -35,9 +41,7 @@ export function describeApiError(error: Error): ErrorMessage {
     icon: key === 'offline' || key === 'unreachable' ? 'offline' : 'error',
     title: t(`account.errors.${key}.title`, LIMITS),
     hint: delaySeconds
-      ? t('account.retryAfter', {
-          count: Math.ceil(delaySeconds / secondsInMinute)
-        })
+      ? t('account.retryAfter', { delay: formatDelay(delaySeconds) })
       : t(`account.errors.${key}.hint`, LIMITS)
   }
 }

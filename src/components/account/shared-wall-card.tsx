@@ -2,39 +2,52 @@ import { Surface } from 'heroui-native'
 import type { ReactElement, ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
-import type { WallAttributes } from '@/data/shared/wall'
+import type { WallAttributes, WallPhoto } from '@/data/shared/wall'
 import { t } from '@/lib/i18n'
 
 import { useFormatters } from '../use-formatters'
 
+/** A taller photo gets side margins, so that the text below it stays on screen. */
+const MIN_FRAME_ASPECT_RATIO = 1.2
+
 interface SharedWallCardProps {
-  wall: WallAttributes
+  wall: WallAttributes & Pick<WallPhoto, 'imageW' | 'imageH'>
   holdCount: number
   /** The photo, which fills its parent. */
   children: ReactNode
 }
 
-/** What a share contains, as its owner and its recipient both see it. */
+/** Shows the photo uncropped, so that its owner and its recipient see all that is shared. */
 export function SharedWallCard({
   wall,
   holdCount,
   children
 }: SharedWallCardProps): ReactElement {
   const { formatLength } = useFormatters()
-  const details = [
+  const aspectRatio = wall.imageW / wall.imageH
+  const attributes = [
     t(`common.wallTypes.${wall.type}`),
-    formatLength(wall.heightM),
-    t('common.angle', { angleDeg: wall.angleDeg }),
-    t('common.holdCount', { count: holdCount })
+    `${formatLength(wall.widthM)} × ${formatLength(wall.heightM)}`,
+    t('common.angle', { angleDeg: wall.angleDeg })
   ]
   return (
     <Surface className="overflow-hidden p-0">
-      <View className="aspect-3/2">{children}</View>
+      <View
+        className="items-center bg-surface-secondary"
+        style={{ aspectRatio: Math.max(aspectRatio, MIN_FRAME_ASPECT_RATIO) }}
+      >
+        <View className="h-full" style={{ aspectRatio }}>
+          {children}
+        </View>
+      </View>
       <View className="px-4 py-3">
         <Text className="text-lg font-semibold text-foreground">
           {wall.name}
         </Text>
-        <Text className="text-sm text-muted">{details.join(' · ')}</Text>
+        <Text className="text-sm text-muted">
+          {t('common.holdCount', { count: holdCount })}
+        </Text>
+        <Text className="text-sm text-muted">{attributes.join(' · ')}</Text>
       </View>
     </Surface>
   )

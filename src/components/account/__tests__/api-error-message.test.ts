@@ -15,10 +15,14 @@ it.each([
   expect(describeApiError(new ApiError(kind)).title).toBe(expectedTitle)
 })
 
-it('rounds the delay of a rate limit up to minutes', () => {
-  const { hint } = describeApiError(new ApiError('rateLimited', 61))
+it.each([
+  [20, 'Try again in 20 seconds.'],
+  [61, 'Try again in 2 minutes.'],
+  [82_000, 'Try again in 23 hours.']
+])('rounds up a rate limit delay of %i s', (seconds, expectedHint) => {
+  const { hint } = describeApiError(new ApiError('rateLimited', seconds))
 
-  expect(hint).toBe('Try again in 2 minutes.')
+  expect(hint).toBe(expectedHint)
 })
 
 it('names the upload limit', () => {

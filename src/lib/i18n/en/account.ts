@@ -9,7 +9,7 @@ export const account = {
   signedOutHint: 'You only need an account to share and import walls.',
   emailStep: {
     title: 'Sign in with your email',
-    hint: "We'll email you a {{length}}-digit code. There is no password, and your first sign-in creates your account.",
+    hint: "Sharing and importing walls need a free account. We'll email you a {{length}}-digit code to sign in or create one.",
     label: 'Email',
     placeholder: 'you@example.com',
     invalid: 'Enter an email address, like you@example.com',
@@ -93,6 +93,5 @@ export const account = {
     },
     unexpected: { title: 'Something went wrong', hint: 'Try again.' }
   },
-  retryAfter_one: 'Try again in a minute.',
-  retryAfter_other: 'Try again in {{count}} minutes.'
+  retryAfter: 'Try again in {{delay}}.'
 } as const

@@ -35,7 +35,7 @@ export const sharing = {
     notices: {
       outdated: {
         title: 'This code has an older version',
-        hint: 'The wall changed after you shared it. Share the latest version to get a new code.'
+        hint: 'The latest version gets a new code. This one works until you stop it, here or in Account.'
       },
       stopped: {
         title: 'Sharing was stopped',

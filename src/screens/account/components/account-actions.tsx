@@ -1,13 +1,11 @@
-import { Spinner } from 'heroui-native'
 import { type ReactElement, useState } from 'react'
+import { Text, View } from 'react-native'
 
 import { useApiMutation } from '@/components/account/use-api-mutation'
 import { useDeletionErrorHandler } from '@/components/account/use-authenticated-call'
 import { useRefreshSession } from '@/components/account/use-session'
 import { ActionButton } from '@/components/action-button'
 import { ConfirmDialog } from '@/components/confirm-dialog'
-import { ListRow } from '@/components/list-row'
-import { ListSection } from '@/components/list-section'
 import { useCloseScreen } from '@/components/navigation/use-close-screen'
 import { showSuccessToast } from '@/components/toast'
 import { useGuardedWrite } from '@/components/use-guarded-write'
@@ -57,19 +55,25 @@ export function AccountActions({ email }: { email: string }): ReactElement {
 
   return (
     <>
-      <ListSection footer={t('account.deletion.footer')}>
-        <ListRow
-          prefix={signOut.isPending ? <Spinner /> : 'signOut'}
-          title={t('account.signOut')}
+      <View className="gap-2.5">
+        <ActionButton
+          variant="tertiary"
+          icon="signOut"
+          label={t('account.signOut')}
+          isPending={signOut.isPending}
           onPress={signOut.sendRequest}
         />
-        <ListRow
-          prefix={deletion.isPending ? <Spinner /> : 'delete'}
-          title={t('account.deletion.action')}
-          isDestructive
+        <ActionButton
+          variant="danger-soft"
+          icon="delete"
+          label={t('account.deletion.action')}
+          isPending={deletion.isPending}
           onPress={() => setIsConfirming(true)}
         />
-      </ListSection>
+        <Text className="px-4 text-center text-sm text-muted">
+          {t('account.deletion.footer')}
+        </Text>
+      </View>
       <ConfirmDialog
         isOpen={isConfirming}
         title={t('account.deletion.title')}

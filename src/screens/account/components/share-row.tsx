@@ -17,7 +17,7 @@ export function ShareRow({ share }: { share: ShareSummary }): ReactElement {
   const { shareCode, name } = share
   const today = useToday()
   const { copyCode, sendCode } = useShareCodeActions(shareCode, name)
-  const stopping = useStopShare(shareCode)
+  const stopRequest = useStopShare(shareCode)
   const [isConfirming, setIsConfirming] = useState(false)
 
   const code = formatShareCode(shareCode)
@@ -47,14 +47,18 @@ export function ShareRow({ share }: { share: ShareSummary }): ReactElement {
             aria-label={t('account.shares.actions', { name, code })}
             className="size-11"
           >
-            {stopping.isPending ? <Spinner size="sm" /> : <Icon name="more" />}
+            {stopRequest.isPending ? (
+              <Spinner size="sm" />
+            ) : (
+              <Icon name="more" />
+            )}
           </Button>
         </ActionMenu>
       </ListRow>
       <StopShareDialog
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        onConfirm={stopping.sendRequest}
+        onConfirm={stopRequest.sendRequest}
       />
     </>
   )

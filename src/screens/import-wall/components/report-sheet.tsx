@@ -73,6 +73,13 @@ export function ReportSheet({
     <FormSheet
       isOpen={isOpen}
       title={t('sharing.report.action')}
+      footer={
+        <ActionButton
+          label={t('sharing.report.submit')}
+          isPending={submission.isPending}
+          onPress={submitForm}
+        />
+      }
       onClose={onClose}
     >
       <View className="gap-1.5">
@@ -97,11 +104,6 @@ export function ReportSheet({
         multiline
         textAlignVertical="top"
         className="h-auto min-h-20 py-3"
-      />
-      <ActionButton
-        label={t('sharing.report.submit')}
-        isPending={submission.isPending}
-        onPress={submitForm}
       />
     </FormSheet>
   )

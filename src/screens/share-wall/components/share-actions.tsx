@@ -69,7 +69,10 @@ export function ShareActions(props: ShareActionsProps): ReactElement {
         <ActionButton
           variant="secondary"
           label={t('sharing.share.openAccount')}
-          onPress={() => navigation.navigate('Account')}
+          onPress={() => {
+            upload.clearError()
+            navigation.navigate('Account')
+          }}
         />
       )}
       {upload.isPending && !isSignedOut && (

@@ -7,8 +7,10 @@ import type { WeeklySends } from '@/lib/statistics/weekly-sends'
 import { summarizeWeeks } from '../lib/chart-summaries'
 import { getWeekLabels } from '../lib/week-labels'
 
-/** The 14 weeks that 90 days can span fit the narrowest phone. */
-const MIN_COLUMN_WIDTH_PT = 17
+/** With two digits a column, the 14 weeks that 90 days can span fit the narrowest phone. */
+const DIGIT_WIDTH_PT = 8.5
+/** The day of the month has up to two digits. */
+const MIN_DIGIT_COUNT = 2
 /** The half column shows that a longer history scrolls. */
 const MAX_VISIBLE_COLUMN_COUNT = 14.5
 /** Leaves room for a month label, which is wider than its column. */
@@ -77,10 +79,11 @@ export function WeeklyChart({ weeks }: { weeks: WeeklySends[] }): ReactElement {
     (highest, week) => Math.max(highest, week.sendCount),
     0
   )
+  const digitCount = Math.max(String(highestCount).length, MIN_DIGIT_COUNT)
   const visibleCount = Math.min(weeks.length, MAX_VISIBLE_COLUMN_COUNT)
   const columnWidth = Math.max(
     (chartWidth - 2 * EDGE_PADDING_PT) / visibleCount,
-    MIN_COLUMN_WIDTH_PT * fontScale
+    digitCount * DIGIT_WIDTH_PT * fontScale
   )
 
   return (
