@@ -37,7 +37,7 @@ export function findViolations(
   holds: ProblemHold[]
 ): string[] {
   const problem = resolveProblem(layout, holds)
-  const { start, hand, foot, sequence } = problem
+  const { start, hand, foot, end, sequence } = problem
   const [minMoveCount, maxMoveCount] = MOVE_COUNTS[request.length]
   const reachM = Math.min(0.45 * layout.heightM, 0.75 * request.armSpanM)
   const grade = estimateGrade(layout, problem, request.wallGradeOffset)
@@ -45,8 +45,12 @@ export function findViolations(
     ...listFailedChecks({
       validToSave: validateProblem(layout, holds).length === 0,
       distinctHolds: new Set([...sequence, ...foot]).size === holds.length,
+      terminalHoldCounts: [start, end].every(
+        ({ length }) => length === 1 || length === 2
+      ),
       zones: isInZones(layout, problem, request.rules),
-      reach: isWithinReach(sequence, reachM),
+      // The listed order proves that one sequence, pairs included, has every hold.
+      sequenceWithinReach: isWithinReach(sequence, reachM),
       moveCount:
         hand.length + 1 >= minMoveCount && hand.length + 1 <= maxMoveCount,
       handTypes: sequence.every(hold => hold.defaultType !== 'foot'),

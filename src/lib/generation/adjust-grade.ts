@@ -8,6 +8,7 @@ import {
 } from '@/lib/grading/holds-by-role'
 import { getMoveOrder } from '@/lib/grading/move-order'
 
+import { findReplacement, type Replacement } from './adjustment/replace-hold'
 import type { GenerationOptions } from './generation-request'
 import {
   getGradeError,
@@ -15,19 +16,14 @@ import {
   gradeProblem
 } from './search/graded-problem'
 import { createSearchSpace, type SearchSpace } from './search-space'
-import {
-  findReplacement,
-  PREFERRED_SHIFT_M,
-  type Replacement
-} from './selection/replace-hold'
 
 const GRADE_STEPS = { easier: -1, harder: 1 }
 /** No further hold is replaced once the estimate is this near the target. */
 const ACCEPTED_GRADE_ERROR = 0.3
 const MIN_GRADE_CHANGE = 0.5
 const MAX_REPLACEMENT_COUNT = 8
-/** The second distance serves walls that have few holds. */
-const MAX_SHIFTS_M = [PREFERRED_SHIFT_M, 0.75]
+/** A replacement within the first distance keeps the line. The second serves sparse walls. */
+const MAX_SHIFTS_M = [0.45, 0.75]
 
 export type GradeDirection = keyof typeof GRADE_STEPS
 

@@ -6,7 +6,7 @@ import { getPolylineLength } from '../polyline'
 import { getHeightRangeM, type SearchSpace } from '../search-space'
 
 const MAX_START_HEIGHT_M = 1.4
-const START_HEIGHT_SPREAD_M = 0.3
+const START_HEIGHT_SPREAD_M = 0.2
 const END_HEIGHT_SPREAD_M = 0.25
 const WIDTH_STEP_M = 0.25
 

@@ -3,79 +3,103 @@ import type { Point } from '@/data/shared/wall'
 import { clampToRange } from '@/lib/geometry/clamp'
 import { getDistance } from '@/lib/geometry/distance'
 import {
-  clampGrade,
   GRADES_PER_DIFFICULTY,
   GRADES_PER_MAX_MOVE_M,
   GRADES_PER_MEAN_MOVE_M
 } from '@/lib/grading/grade-formula'
+import type { HoldsByRole } from '@/lib/grading/holds-by-role'
 import {
   pickInteger,
   pickNumber,
   type Random
 } from '@/lib/random/seeded-random'
 
+import { assignForcedHolds, pickLineNearForcedHolds } from './forced-holds'
 import {
-  assignForcedHolds,
-  pickLineNearForcedHolds,
-  type Step
-} from './forced-steps'
-import { MOVE_COUNT_RANGES } from '../generation-request'
+  type GenerationSettings,
+  MOVE_COUNT_RANGES
+} from '../generation-request'
 import { planLine } from './plan-line'
+import { type GradeTargets, planSteps, type Step } from './plan-steps'
 import { getPolylineLength, resamplePolyline } from '../polyline'
+import type { Range } from '../range'
 import { getHeightRangeM, type SearchSpace } from '../search-space'
 
 // The median move of human-set problems: 0.55 m at V1, 0.72 m at V8.
 const V0_MOVE_DISTANCE_M = 0.525
 const MOVE_DISTANCE_PER_GRADE_M = 0.025
 const MOVE_DISTANCE_SPREAD = 0.12
-const MIN_MOVE_DISTANCE_M = 0.25
+const MIN_MOVE_DISTANCE_M = 0.35
 const MAX_TO_MEAN_MOVE_RATIO = 1.25
 const GRADES_PER_MOVE_M =
   GRADES_PER_MEAN_MOVE_M + MAX_TO_MEAN_MOVE_RATIO * GRADES_PER_MAX_MOVE_M
 
 /** The part of a move that advances along the line; the rest changes sides. */
-const ADVANCE_RATIO = 0.78
+const ADVANCE_RATIO = 0.82
 const MAX_SIDE_OFFSET_M = 0.22
-/** A target beyond the wall's easiest or hardest holds prefers them more strongly. */
-const DIFFICULTY_MARGIN = 1.5
-const RANDOM_MOVE_COUNT_PROBABILITY = 0.4
+const RANDOM_MOVE_COUNT_PROBABILITY = 0.35
+const LINE_REUSE_PROBABILITY = 0.5
 
-/** An ideal problem, which the sequence then approximates with real holds. */
-export interface Plan {
-  /** The start, one step per hand hold, and the end. */
-  steps: Step[]
-  /** The mean over all hand holds. */
-  difficulty: number
-  moveDistanceM: number
-}
-
+/**
+ * Returns an ideal problem, which a try then approximates with real holds.
+ * `nearestMiss` is given when earlier tries have missed the grade: then a plan
+ * either reuses its line, or has the move count that suits the grade best.
+ */
 export function planProblem(
   space: SearchSpace,
-  grade: number,
-  length: ProblemLength,
+  settings: GenerationSettings,
+  random: Random,
+  nearestMiss: HoldsByRole | null
+): Step[] {
+  const isMoveCountRandom =
+    !nearestMiss && random() < RANDOM_MOVE_COUNT_PROBABILITY
+  const points =
+    nearestMiss && random() < LINE_REUSE_PROBABILITY
+      ? respaceHolds(space, nearestMiss)
+      : planPoints(space, settings, isMoveCountRandom, random)
+  // The wall or the path may have made the line longer or shorter than intended.
+  const advanceM = getPolylineLength(points) / (points.length - 1)
+  const targets = solveGrade(space, settings.grade, advanceM / ADVANCE_RATIO)
+  const handPoints = alternateSides(points, targets.moveDistanceM, random)
+  return planSteps(space, assignForcedHolds(space, handPoints), targets, random)
+}
+
+/** Returns evenly spaced points along a line: the start, then one per move. */
+function planPoints(
+  space: SearchSpace,
+  { grade, length }: GenerationSettings,
+  isMoveCountRandom: boolean,
   random: Random
-): Plan {
+): Point[] {
+  const { forcedHolds, pathM } = space.rules
   const typicalDistanceM =
-    (V0_MOVE_DISTANCE_M + MOVE_DISTANCE_PER_GRADE_M * clampGrade(grade)) *
+    (V0_MOVE_DISTANCE_M + MOVE_DISTANCE_PER_GRADE_M * grade) *
     space.bodyScale *
     pickNumber(random, 1 - MOVE_DISTANCE_SPREAD, 1 + MOVE_DISTANCE_SPREAD)
   const advanceM =
     ADVANCE_RATIO * solveGrade(space, grade, typicalDistanceM).moveDistanceM
-  const moveCount = pickMoveCount(space, length, advanceM, random)
-
-  const points = space.rules.pathM
-    ? resamplePolyline(space.rules.pathM, moveCount)
-    : pickLineNearForcedHolds(space.rules.forcedHolds, () =>
-        resamplePolyline(
-          planLine(space, moveCount * advanceM, random),
-          moveCount
-        )
+  const { min, max } = getMoveCountRange(space, length)
+  const moveCount = isMoveCountRandom
+    ? pickInteger(random, min, max)
+    : clampToRange(
+        Math.round(getTravelM(space) / advanceM + random()),
+        min,
+        max
       )
-  // The wall or the path may have made the line longer or shorter than intended.
-  const fittedDistanceM = getPolylineLength(points) / moveCount / ADVANCE_RATIO
-  const targets = solveGrade(space, grade, fittedDistanceM)
-  const handPoints = alternateSides(points, targets.moveDistanceM, random)
-  return { ...targets, steps: assignForcedHolds(space, handPoints) }
+  if (pathM) return resamplePolyline(pathM, moveCount)
+  return pickLineNearForcedHolds(forcedHolds, () =>
+    resamplePolyline(planLine(space, moveCount * advanceM, random), moveCount)
+  )
+}
+
+/** Even spacing shifts holds into the longest moves, which no single replacement can do. */
+function respaceHolds(
+  { rules }: SearchSpace,
+  { start, hand, end }: HoldsByRole
+): Point[] {
+  const sequence = [start[start.length - 1], ...hand, end[0]]
+  const line = rules.pathM ?? sequence.map(hold => hold.positionM)
+  return resamplePolyline(line, sequence.length - 1)
 }
 
 /**
@@ -86,43 +110,42 @@ function solveGrade(
   { baseGrade, difficultyRange, reachM }: SearchSpace,
   grade: number,
   preferredDistanceM: number
-): Omit<Plan, 'steps'> {
+): GradeTargets {
   const remainingGrade = grade - baseGrade
   const moveGrade = GRADES_PER_MOVE_M * Math.min(preferredDistanceM, reachM)
   const { min, max } = difficultyRange
-  const difficulty = (remainingGrade - moveGrade) / GRADES_PER_DIFFICULTY
-  const holdGrade = GRADES_PER_DIFFICULTY * clampToRange(difficulty, min, max)
+  const difficulty = clampToRange(
+    (remainingGrade - moveGrade) / GRADES_PER_DIFFICULTY,
+    min,
+    max
+  )
   return {
-    difficulty: clampToRange(
-      difficulty,
-      min - DIFFICULTY_MARGIN,
-      max + DIFFICULTY_MARGIN
-    ),
+    difficulty,
     moveDistanceM: clampToRange(
-      (remainingGrade - holdGrade) / GRADES_PER_MOVE_M,
+      (remainingGrade - GRADES_PER_DIFFICULTY * difficulty) / GRADES_PER_MOVE_M,
       MIN_MOVE_DISTANCE_M,
       reachM
     )
   }
 }
 
-/** Usually returns the count that best fits the distance to climb. */
-function pickMoveCount(
+function getMoveCountRange(
   { allowedHolds, rules }: SearchSpace,
-  length: ProblemLength,
-  advanceM: number,
-  random: Random
-): number {
+  length: ProblemLength
+): Range {
   const range = MOVE_COUNT_RANGES[length]
   const max = Math.min(range.max, allowedHolds.hand.length - 1)
   const min = clampToRange(rules.forcedHolds.hand.length + 1, range.min, max)
-  const distanceM = rules.pathM
+  return { min, max }
+}
+
+function getTravelM({
+  allowedHolds: { start, end },
+  rules
+}: SearchSpace): number {
+  return rules.pathM
     ? getPolylineLength(rules.pathM)
-    : getHeightRangeM(allowedHolds.end).max -
-      getHeightRangeM(allowedHolds.start).max
-  return random() < RANDOM_MOVE_COUNT_PROBABILITY
-    ? pickInteger(random, min, max)
-    : clampToRange(Math.round(distanceM / advanceM + random()), min, max)
+    : getHeightRangeM(end).max - getHeightRangeM(start).max
 }
 
 /** Shifts points left and right in turn, so that hands alternate. Traverses stay level. */

@@ -4,10 +4,12 @@ import {
   listSequenceHolds
 } from '@/lib/grading/holds-by-role'
 
+import { findHeightIndex } from '../search/reach-graph'
+
 const MIN_FOOT_DROP_M = 0.4
 export const IDEAL_FOOT_DROP_M = 0.95
 const MAX_FOOT_DROP_M = 1.5
-export const MAX_FOOT_SIDE_OFFSET_M = 0.9
+const MAX_FOOT_SIDE_OFFSET_M = 0.9
 
 /** Returns whether a climber can stand on `foot` while holding `hand`. */
 export function isSupporting(foot: SurfaceHold, hand: SurfaceHold): boolean {
@@ -17,6 +19,19 @@ export function isSupporting(foot: SurfaceHold, hand: SurfaceHold): boolean {
     dropM <= MAX_FOOT_DROP_M &&
     Math.abs(hand.positionM.x - foot.positionM.x) <= MAX_FOOT_SIDE_OFFSET_M
   )
+}
+
+/** Returns whether any of `sortedHolds`, lowest first, supports `hand`. */
+export function hasSupport(
+  sortedHolds: SurfaceHold[],
+  hand: SurfaceHold
+): boolean {
+  const { y } = hand.positionM
+  let index = findHeightIndex(sortedHolds, y - MAX_FOOT_DROP_M)
+  for (; sortedHolds[index]?.positionM.y <= y - MIN_FOOT_DROP_M; index++) {
+    if (isSupporting(sortedHolds[index], hand)) return true
+  }
+  return false
 }
 
 /** Returns the holds that need a foot: the highest start hold and the hand holds. */

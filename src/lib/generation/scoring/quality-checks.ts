@@ -1,4 +1,5 @@
 import { getDistance } from '@/lib/geometry/distance'
+import { getMeanDifficulty } from '@/lib/grading/grade-formula'
 import {
   type HoldsByRole,
   listSequenceHolds
@@ -6,20 +7,22 @@ import {
 import { getMoveCount } from '@/lib/grading/move-order'
 
 import type { GradedProblem } from '../search/graded-problem'
-import { DISTANCE_TOLERANCE_M } from '../search/reach-graph'
-import { getClearanceM } from '../selection/select-hold'
+import { DISTANCE_TOLERANCE_M, getClearanceM } from '../search/reach-graph'
 
 export const MIN_SPACING_M = 0.2
-const MAX_CROSSING_M = 0.4
 const MIN_NEEDED_MOVE_RATIO = 0.6
+const MAX_DETOUR_M = 0.2
+const MAX_DIFFICULTY_ABOVE_MEAN = 1.6
+/** In human-set problems, the longest move is about 1.4 times the median. */
+const MAX_TO_MEAN_MOVE_RATIO = 1.7
 
-/** Returns the number of hand holds too near another hold of the sequence. */
-export function countCrowdedHolds(holds: HoldsByRole): number {
-  const sequence = listSequenceHolds(holds)
-  return holds.hand.filter(hold => {
-    const otherHolds = sequence.filter(other => other !== hold)
+/** Returns whether a hand hold is too near another hold of the sequence. */
+export function hasCrowdedHold(holds: HoldsByRole): boolean {
+  const terminalHolds = holds.start.concat(holds.end)
+  return holds.hand.some((hold, index) => {
+    const otherHolds = terminalHolds.concat(holds.hand.slice(0, index))
     return getClearanceM(hold, otherHolds) < MIN_SPACING_M
-  }).length
+  })
 }
 
 /** Returns whether a climber can skip many moves without making a longer one. */
@@ -47,35 +50,27 @@ export function countMovesAfterEnd({
   return endIndex < 0 ? 0 : holds.hand.length - endIndex
 }
 
-/**
- * Returns, for each hand hold, how much farther the next hold is from it than
- * from the nearest earlier hold. A climber skips a hold with a large detour.
- */
-export function getDetoursM({
+/** Returns whether a hand hold lies off the line, so that a climber would skip it. */
+export function hasDetour({
   holds,
   moveOrder: { moves }
-}: GradedProblem): number[] {
-  return moves
-    .slice(1, holds.hand.length + 1)
-    .map(
-      (move, index) =>
-        getDistance(moves[index].to.positionM, move.to.positionM) -
-        move.distanceM
+}: GradedProblem): boolean {
+  return holds.hand.some((hold, index) => {
+    const { to, distanceM } = moves[index + 1]
+    return (
+      moves[index].to !== hold ||
+      getDistance(hold.positionM, to.positionM) > distanceM + MAX_DETOUR_M
     )
+  })
 }
 
-/** Returns how often the hands cross, if they alternate and begin with the better hand. */
-export function countHandCrossings({ start, hand, end }: HoldsByRole): number {
-  const sequence = [start[start.length - 1], ...hand, end[0]]
-  const leftFirstOffsetsM = sequence
-    .slice(1)
-    .map(
-      (hold, index) =>
-        (hold.positionM.x - sequence[index].positionM.x) *
-        (index % 2 === 0 ? 1 : -1)
-    )
-  return Math.min(
-    leftFirstOffsetsM.filter(offsetM => offsetM < -MAX_CROSSING_M).length,
-    leftFirstOffsetsM.filter(offsetM => offsetM > MAX_CROSSING_M).length
+/** Returns whether one hold is much poorer, or one move much longer, than the rest. */
+export function hasOutlier({ holds, moveOrder }: GradedProblem): boolean {
+  const sequence = listSequenceHolds(holds)
+  const maxDifficulty = getMeanDifficulty(sequence) + MAX_DIFFICULTY_ABOVE_MEAN
+  return (
+    sequence.some(hold => hold.difficulty > maxDifficulty) ||
+    moveOrder.maxMoveDistanceM >
+      MAX_TO_MEAN_MOVE_RATIO * moveOrder.meanMoveDistanceM
   )
 }

@@ -9,6 +9,9 @@ import {
 } from '@/lib/grading/holds-by-role'
 import { getMoveOrder, type MoveOrder } from '@/lib/grading/move-order'
 
+/** An estimate within this distance of a whole grade rounds to it. */
+export const MAX_ROUNDING_ERROR = 0.5
+
 export interface GradedProblem {
   /** Start, hand and end holds are listed in climbing order. */
   holds: HoldsByRole

@@ -1,4 +1,5 @@
 import type { Point } from '@/data/shared/wall'
+import { getDistance } from '@/lib/geometry/distance'
 import type { SurfaceHold } from '@/lib/geometry/wall-layout'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
@@ -89,4 +90,17 @@ export function findHeightIndex(
     else high = middle
   }
   return low
+}
+
+/** Returns the distance from `hold` to the nearest of `otherHolds`, or Infinity. */
+export function getClearanceM(
+  hold: SurfaceHold,
+  otherHolds: SurfaceHold[]
+): number {
+  let clearanceM = Infinity
+  for (let index = 0; index < otherHolds.length; index++) {
+    const distanceM = getDistance(hold.positionM, otherHolds[index].positionM)
+    if (distanceM < clearanceM) clearanceM = distanceM
+  }
+  return clearanceM
 }

@@ -10,7 +10,7 @@ import {
   MAX_PATH_DISTANCE_M,
   type SearchSpace
 } from '../search-space'
-import { getClearanceM } from '../selection/select-hold'
+import { getClearanceM } from './reach-graph'
 
 /** No problem is easier than the best holds with the shortest moves, or harder than the reverse. */
 export function getGradeBounds(

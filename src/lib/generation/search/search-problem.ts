@@ -1,38 +1,34 @@
 import type { ProblemHold } from '@/data/shared/problem'
 import { type HoldsByRole, listProblemHolds } from '@/lib/grading/holds-by-role'
+import { createRandom, type Random } from '@/lib/random/seeded-random'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { type GenerationSettings, GRADE_TOLERANCE } from '../generation-request'
-import { getGradeError } from './graded-problem'
-import { getProblemKey } from '../problem-key'
-import { createSearchState, runTry } from './run-try'
-import { scaleProgress } from '../scale-progress'
-import { getSearchBudget, isGradeOutOfRange } from './search-budget'
 import {
-  DEFECT_PENALTY,
-  getFootPenalty,
-  getPenalty
-} from '../scoring/score-problem'
+  getGradeError,
+  type GradedProblem,
+  MAX_ROUNDING_ERROR
+} from './graded-problem'
+import { planProblem } from '../planning/plan-problem'
+import { getProblemKey } from '../problem-key'
+import { runTry } from './run-try'
+import { scaleProgress } from '../scale-progress'
+import { getTryLimit, isGradeOutOfRange } from './search-budget'
+import { getFootPenalty, getSequencePenalty } from '../scoring/score-problem'
 import type { SearchSpace } from '../search-space'
-import { selectFeet } from '../selection/select-feet'
+import { selectFeet } from './select-feet'
 
-/** The tries that follow the first candidate: more while the best has a defect. */
-const MIN_EXTRA_TRY_COUNT = 3
-const MAX_EXTRA_TRY_COUNT = 60
+/** A request that needs more tries than this is near the wall's limits. */
+const ORDINARY_TRY_COUNT = 3
+/** Applies near the limits until a candidate exists: a defective one is better than none. */
+const RELAXED_DEFECT_WEIGHT = 0.2
+/** Later tries follow their plans more loosely, which sparse walls need. */
+const PLAN_LOOSENING_PER_TRY = 0.3
+const NOISE_GROWTH_PER_TRY = 0.02
+/** The part of the try limit spent on improving a candidate, per point of its penalty. */
+const TRY_FRACTION_PER_PENALTY = 0.02
 /** Ranks an avoided problem below every other. */
-const AVOIDED_PENALTY = 1000 * DEFECT_PENALTY
-
-/** A problem that meets every constraint. */
-interface Candidate {
-  holds: HoldsByRole
-  penalty: number
-}
-
-interface SearchResult {
-  holds: ProblemHold[] | null
-  /** The estimate of every complete sequence, accepted or not. */
-  grades: number[]
-}
+const AVOIDED_PENALTY = 1000
 
 interface SearchOptions {
   /** The part of the try limit to use, 1 by default. */
@@ -40,68 +36,107 @@ interface SearchOptions {
   avoidedKeys?: ReadonlySet<string>
 }
 
+interface SearchResult {
+  /** The best candidate: a problem that meets every constraint. */
+  holds: ProblemHold[] | null
+  /** The estimate of every valid sequence, accepted or not. */
+  grades: number[]
+}
+
+interface SearchState extends SearchResult, SearchOptions {
+  space: SearchSpace
+  settings: GenerationSettings
+  random: Random
+  /** The penalty of `holds`. */
+  penalty: number
+  /** The sequence whose grade is nearest to the request, and its error. */
+  nearestHolds: HoldsByRole | null
+  minGradeError: number
+}
+
 /**
- * Returns the best candidate found. The tries depend only on `space` and
- * `settings`, so a success also occurs with any larger budget.
+ * Returns the first candidate without a defect, or else the best. The tries up
+ * to the first candidate depend only on `space` and `settings`, so a success
+ * also occurs with any larger budget.
  */
 export function* searchProblem(
   space: SearchSpace,
   settings: GenerationSettings,
   { budgetFraction = 1, avoidedKeys }: SearchOptions
 ): SlicedTask<SearchResult> {
-  const { tryLimit, planLimit } = getSearchBudget(space, budgetFraction)
-  const state = createSearchState(space, settings)
-  const grades: number[] = []
-  let best: Candidate | null = null
-  let firstCandidateIndex = Infinity
-  let minGradeError = Infinity
-  for (let index = 0; index < tryLimit; index++) {
-    if (state.planCount >= planLimit) break
-    if (best && index > firstCandidateIndex + getExtraTryCount(best)) break
-
-    const progress = Math.max(index / tryLimit, state.planCount / planLimit)
-    yield progress
-    const problem = yield* scaleProgress(runTry(state), progress, progress)
-    if (!problem) continue
-
-    grades.push(problem.grade)
-    const gradeError = getGradeError(problem, settings.grade)
-    minGradeError = Math.min(minGradeError, gradeError)
-    if (isGradeOutOfRange(minGradeError, index, tryLimit)) break
-    if (gradeError > GRADE_TOLERANCE) continue
-
-    const isAvoided = avoidedKeys?.has(
-      getProblemKey(listProblemHolds(problem.holds))
-    )
-    const penalty =
-      getPenalty(problem, settings.grade, space.rules) +
-      (isAvoided ? AVOIDED_PENALTY : 0)
-    best = pickBetterCandidate(space, best, problem.holds, penalty)
-    if (best && !isAvoided) {
-      firstCandidateIndex = Math.min(firstCandidateIndex, index)
-    }
+  const state: SearchState = {
+    space,
+    settings,
+    avoidedKeys,
+    random: createRandom(settings.seed),
+    holds: null,
+    penalty: Infinity,
+    grades: [],
+    nearestHolds: null,
+    minGradeError: Infinity
   }
-  return { holds: best && listProblemHolds(best.holds), grades }
+  const tryLimit = budgetFraction * getTryLimit(space, settings.length)
+  let endIndex = tryLimit
+  for (let index = 0; index < endIndex && state.penalty > 0; index++) {
+    const progress = index / tryLimit
+    const task = startTry(state, index)
+    const problems = yield* scaleProgress(task, progress, progress)
+    for (const problem of problems) recordProblem(state, problem)
+
+    const extraTryCount = state.penalty * TRY_FRACTION_PER_PENALTY * tryLimit
+    endIndex = Math.min(endIndex, index + 1 + Math.round(extraTryCount))
+    if (isGradeOutOfRange(state.minGradeError, index + 1, tryLimit)) break
+  }
+  return { holds: state.holds, grades: state.grades }
 }
 
-function getExtraTryCount(best: Candidate): number {
-  return best.penalty < DEFECT_PENALTY
-    ? MIN_EXTRA_TRY_COUNT
-    : MAX_EXTRA_TRY_COUNT
+function startTry(
+  state: SearchState,
+  tryIndex: number
+): SlicedTask<GradedProblem[]> {
+  const { space, settings, random } = state
+  const isNearLimit = tryIndex >= ORDINARY_TRY_COUNT
+  const isGradeMissed = isNearLimit && state.minGradeError > MAX_ROUNDING_ERROR
+  const nearestMiss = isGradeMissed ? state.nearestHolds : null
+  return runTry(
+    {
+      space,
+      random,
+      targetGrade: settings.grade,
+      planWeight: 1 / (1 + PLAN_LOOSENING_PER_TRY * tryIndex),
+      noiseWeight: 1 + NOISE_GROWTH_PER_TRY * tryIndex,
+      defectWeight: isNearLimit && !state.holds ? RELAXED_DEFECT_WEIGHT : 1
+    },
+    planProblem(space, settings, random, nearestMiss),
+    state.minGradeError
+  )
 }
 
-/** Feet are selected only for a sequence that can still become the best. */
-function pickBetterCandidate(
-  space: SearchSpace,
-  best: Candidate | null,
-  sequence: HoldsByRole,
-  sequencePenalty: number
-): Candidate | null {
-  const bestPenalty = best?.penalty ?? Infinity
-  const foot = sequencePenalty < bestPenalty && selectFeet(space, sequence)
-  if (!foot) return best
+function recordProblem(state: SearchState, problem: GradedProblem): void {
+  const { space, settings, avoidedKeys } = state
+  const gradeError = getGradeError(problem, settings.grade)
+  state.grades.push(problem.grade)
+  if (gradeError < state.minGradeError) {
+    state.nearestHolds = problem.holds
+    state.minGradeError = gradeError
+  }
+  if (gradeError > GRADE_TOLERANCE) return
 
-  const holds = { ...sequence, foot }
+  const isAvoided = avoidedKeys?.has(
+    getProblemKey(listProblemHolds(problem.holds))
+  )
+  const sequencePenalty =
+    getSequencePenalty(problem, settings.grade) +
+    (isAvoided ? AVOIDED_PENALTY : 0)
+  // Feet are selected only for a sequence that can still become the best.
+  const foot =
+    sequencePenalty < state.penalty && selectFeet(space, problem.holds)
+  if (!foot) return
+
+  const holds = { ...problem.holds, foot }
   const penalty = sequencePenalty + getFootPenalty(holds, space.rules)
-  return penalty < bestPenalty ? { holds, penalty } : best
+  if (penalty < state.penalty) {
+    state.holds = listProblemHolds(holds)
+    state.penalty = penalty
+  }
 }

@@ -10,10 +10,8 @@ import type { SearchSpace } from '../search-space'
 
 const MAX_LINE_COUNT = 10
 const ACCEPTED_DETOUR_M = 0.3
-/** The part of a forced hold's displacement that each adjacent step follows. */
-const ADJACENT_SHIFT_RATIO = 0.6
 
-export interface Step {
+export interface Waypoint {
   positionM: Point
   forcedHold: SurfaceHold | null
 }
@@ -56,33 +54,20 @@ function getDetourM(
   )
 }
 
-/** Gives each forced hold a step of its own, and bends the line towards it. */
-export function assignForcedHolds(space: SearchSpace, points: Point[]): Step[] {
-  const holdsByIndex = getForcedHoldsByIndex(space, points)
-  return points.map((point, index) => {
-    const forcedHold = holdsByIndex.get(index)
-    if (forcedHold) return { positionM: forcedHold.positionM, forcedHold }
-
-    const positionM = { ...point }
-    holdsByIndex.forEach((hold, forcedIndex) => {
-      const ratio = ADJACENT_SHIFT_RATIO ** Math.abs(index - forcedIndex)
-      positionM.x += ratio * (hold.positionM.x - points[forcedIndex].x)
-      positionM.y += ratio * (hold.positionM.y - points[forcedIndex].y)
-    })
-    return { positionM, forcedHold: null }
-  })
-}
-
-function getForcedHoldsByIndex(
+/** Gives each forced hold a waypoint of its own, near its position. */
+export function assignForcedHolds(
   { rules, allowedHolds }: SearchSpace,
   points: Point[]
-): Map<number, SurfaceHold> {
+): Waypoint[] {
   const { start, hand, end } = rules.forcedHolds
   const endIndex = points.length - 1
-  const holdsByIndex = new Map<number, SurfaceHold>()
-  if (start.length > 0) holdsByIndex.set(0, start[start.length - 1])
-  if (end.length > 0) holdsByIndex.set(endIndex, end[0])
-  if (hand.length === 0) return holdsByIndex
+  const waypoints = points.map<Waypoint>(positionM => ({
+    positionM,
+    forcedHold: null
+  }))
+  waypoints[0].forcedHold = start[0] ?? null
+  waypoints[endIndex].forcedHold = end[0] ?? null
+  if (hand.length === 0) return waypoints
 
   const entries = hand
     .map(hold => ({
@@ -93,13 +78,13 @@ function getForcedHoldsByIndex(
   const canStart = allowedHolds.start.includes(entries[0].hold)
   const canEnd = allowedHolds.end.includes(entries[entries.length - 1].hold)
   let minIndex = canStart ? 0 : 1
-  // Leaves one step for each later entry.
+  // Leaves one waypoint for each later entry.
   let maxIndex = endIndex - entries.length + (canEnd ? 1 : 0)
   for (const { hold, nearestIndex } of entries) {
     const index = clampToRange(nearestIndex, minIndex, maxIndex)
-    holdsByIndex.set(index, hold)
+    waypoints[Math.max(index, 0)].forcedHold = hold
     minIndex = index + 1
     maxIndex += 1
   }
-  return holdsByIndex
+  return waypoints
 }

@@ -6,10 +6,8 @@ import {
   type HoldsByRole,
   listSequenceHolds
 } from '@/lib/grading/holds-by-role'
-import { pickItem, type Random } from '@/lib/random/seeded-random'
 
 import { createGradePredictor } from './predict-grade'
-import { findCheapestHold, getClearanceM } from './select-hold'
 import { countUnusableFeet } from '../scoring/foot-support'
 import { countMovesAfterEnd, MIN_SPACING_M } from '../scoring/quality-checks'
 import {
@@ -17,11 +15,9 @@ import {
   gradeProblem,
   isEndAboveStart
 } from '../search/graded-problem'
-import { findHoldsInRadius } from '../search/reach-graph'
+import { findHoldsInRadius, getClearanceM } from '../search/reach-graph'
 import type { SearchSpace } from '../search-space'
 
-/** A replacement within this distance keeps the line. */
-export const PREFERRED_SHIFT_M = 0.45
 const MAX_GRADED_CANDIDATE_COUNT = 3
 const MIN_GRADE_IMPROVEMENT = 0.02
 
@@ -67,22 +63,6 @@ export function findReplacement(
     if (gradedCount === MAX_GRADED_CANDIDATE_COUNT) break
   }
   return null
-}
-
-/** Replaces a random hold with a random one that keeps the sequence within reach. */
-export function replaceRandomHold(
-  space: SearchSpace,
-  problem: GradedProblem,
-  targetGrade: number,
-  random: Random
-): GradedProblem | null {
-  const oldHold = pickItem(random, listSequenceHolds(problem.holds))
-  const newHold = findCheapestHold(
-    listSubstitutes(space, problem, oldHold, targetGrade, space.reachM),
-    random,
-    hold => (canReplace(problem, oldHold, hold, space.reachM) ? 0 : Infinity)
-  )
-  return newHold && replaceHold(space, problem, oldHold, newHold)
 }
 
 /** Returns the holds within `radiusM` that the zones and rules allow instead of `oldHold`. */

@@ -6,28 +6,28 @@ import {
   listSequenceHolds
 } from '@/lib/grading/holds-by-role'
 
-import { findCheapestHold, getClearanceM } from './select-hold'
+import { findHoldsInRadius, getClearanceM } from './reach-graph'
+import { getMaxFootCount } from './rule-set'
 import {
   countUnusableFeet,
   IDEAL_FOOT_DROP_M,
   isSupporting,
   listLoadedHolds,
-  listUnsupportedHolds,
-  MAX_FOOT_SIDE_OFFSET_M
+  listUnsupportedHolds
 } from '../scoring/foot-support'
-import { findHoldsInRadius } from '../search/reach-graph'
-import { getMaxFootCount } from '../search/rule-set'
 import { isHandHold, type SearchSpace } from '../search-space'
 
 /** One for each foot at the start. */
 const PREFERRED_FOOT_COUNT = 2
 
+/** Around the ideal position, this covers every position that supports a hand. */
+const SEARCH_RADIUS_M = 1.05
 /** A foot nearer than this to another hold of the problem adds little. */
 const PREFERRED_CLEARANCE_M = 0.45
 
 const COST_WEIGHTS = {
   unsupportedHold: 1,
-  handType: 1.8,
+  handType: 2.5,
   radiusM: 10,
   heightM: 0.3,
   crowdingM: 3
@@ -79,28 +79,30 @@ function findFoot(
     x: hand.positionM.x,
     y: hand.positionM.y - IDEAL_FOOT_DROP_M * bodyScale
   }
-  return findCheapestHold(
-    findHoldsInRadius(allowedHolds.foot, idealM, MAX_FOOT_SIDE_OFFSET_M).filter(
-      foot => isSupporting(foot, hand)
-    ),
-    foot =>
+  const feet = findHoldsInRadius(allowedHolds.foot, idealM, SEARCH_RADIUS_M)
+  let bestFoot: SurfaceHold | null = null
+  let bestCost = Infinity
+  for (const foot of feet) {
+    if (!isSupporting(foot, hand)) continue
+    const baseCost =
       getDistance(foot.positionM, idealM) +
       COST_WEIGHTS.handType * Number(isHandHold(foot)) +
       COST_WEIGHTS.radiusM * foot.radius * layout.widthM +
-      COST_WEIGHTS.heightM * foot.positionM.y,
-    foot => {
-      if (usedHolds.includes(foot)) return Infinity
-      const remainingHolds = unsupportedHolds.filter(
-        hold => !isSupporting(foot, hold)
-      )
-      const crowdingM = Math.max(
-        PREFERRED_CLEARANCE_M - getClearanceM(foot, usedHolds),
-        0
-      )
-      return (
-        COST_WEIGHTS.unsupportedHold * remainingHolds.length +
-        COST_WEIGHTS.crowdingM * crowdingM
-      )
+      COST_WEIGHTS.heightM * foot.positionM.y
+    if (baseCost >= bestCost || usedHolds.includes(foot)) continue
+
+    const remainingHolds = unsupportedHolds.filter(
+      hold => !isSupporting(foot, hold)
+    )
+    const crowdingM = PREFERRED_CLEARANCE_M - getClearanceM(foot, usedHolds)
+    const cost =
+      baseCost +
+      COST_WEIGHTS.unsupportedHold * remainingHolds.length +
+      COST_WEIGHTS.crowdingM * Math.max(crowdingM, 0)
+    if (cost < bestCost) {
+      bestFoot = foot
+      bestCost = cost
     }
-  )
+  }
+  return bestFoot
 }
