@@ -11,7 +11,7 @@ import { scaleProgress } from './scale-progress'
 import { searchProblem } from './search/search-problem'
 import { createSearchSpace } from './search-space'
 
-const BUDGET_FRACTION = 1 / 8
+const BUDGET_FRACTION = 1 / 3
 /** Fixed, so that a wall shows the same range every time. */
 const SEED = 1
 

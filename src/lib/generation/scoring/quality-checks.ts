@@ -11,7 +11,7 @@ import { DISTANCE_TOLERANCE_M, getClearanceM } from '../search/reach-graph'
 
 export const MIN_SPACING_M = 0.2
 const MIN_NEEDED_MOVE_RATIO = 0.6
-const MAX_DETOUR_M = 0.2
+const MAX_DETOUR_M = 0.05
 const MAX_DIFFICULTY_ABOVE_MEAN = 1.6
 /** In human-set problems, the longest move is about 1.4 times the median. */
 const MAX_TO_MEAN_MOVE_RATIO = 1.7

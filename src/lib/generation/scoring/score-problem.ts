@@ -12,12 +12,12 @@ import { type GradedProblem, roundsToGrade } from '../search/graded-problem'
 import { getMaxFootCount, type RuleSet } from '../search/rule-set'
 
 const DEFECT_PENALTIES = {
-  moveAfterEnd: 16,
-  crowding: 5,
-  shortcut: 5,
-  missingFoot: 5,
-  otherGrade: 4,
-  detour: 2,
+  moveAfterEnd: 20,
+  crowding: 6,
+  shortcut: 6,
+  missingFoot: 6,
+  otherGrade: 5,
+  detour: 3,
   outlier: 1
 }
 

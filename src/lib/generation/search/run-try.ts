@@ -12,8 +12,7 @@ import { selectHold } from './select-hold'
 import type { Step } from '../planning/plan-steps'
 
 const MAX_PASS_COUNT = 4
-const PLAN_WEIGHT_DECAY = 0.3
-const NOISE_WEIGHT_DECAY = 0.5
+const WEIGHT_DECAY_PER_PASS = 0.15
 /** A pass rarely reduces the grade error by more than this. */
 const MAX_GRADE_GAIN_PER_PASS = 0.2
 
@@ -40,8 +39,8 @@ export function* runTry(
       setHold(draft, index, hold)
       yield passIndex / MAX_PASS_COUNT
     }
-    context.planWeight *= PLAN_WEIGHT_DECAY
-    context.noiseWeight *= NOISE_WEIGHT_DECAY
+    context.planWeight *= WEIGHT_DECAY_PER_PASS
+    context.noiseWeight *= WEIGHT_DECAY_PER_PASS
 
     const holds = getValidHolds(space, draft)
     if (!holds && passIndex === 0) continue

@@ -13,7 +13,7 @@ const MIN_TRY_LIMIT = 30
 const MAX_TRY_LIMIT = 2000
 const MIN_TRY_COUNT = 2
 /** A search uses its whole try limit only if it is this near an acceptable grade. */
-const MAX_FINAL_GRADE_GAP = 0.07
+const MAX_FINAL_GRADE_GAP = 0.085
 
 export function getTryLimit(space: SearchSpace, length: ProblemLength): number {
   const workPerTry =

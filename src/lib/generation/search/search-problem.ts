@@ -21,12 +21,12 @@ import { selectFeet } from './select-feet'
 /** A request that needs more tries than this is near the wall's limits. */
 const ORDINARY_TRY_COUNT = 3
 /** Applies near the limits until a candidate exists: a defective one is better than none. */
-const RELAXED_DEFECT_WEIGHT = 0.2
+const RELAXED_DEFECT_WEIGHT = 0.15
 /** Later tries follow their plans more loosely, which sparse walls need. */
 const PLAN_LOOSENING_PER_TRY = 0.3
 const NOISE_GROWTH_PER_TRY = 0.02
 /** The part of the try limit spent on improving a candidate, per point of its penalty. */
-const TRY_FRACTION_PER_PENALTY = 0.02
+const TRY_FRACTION_PER_PENALTY = 0.016
 /** Ranks an avoided problem below every other. */
 const AVOIDED_PENALTY = 1000
 
