@@ -1,5 +1,5 @@
 import { Group, RoundedRect } from '@shopify/react-native-skia'
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 
 import type { Circle } from '@/data/shared/wall'
 
@@ -9,14 +9,11 @@ import { PHOTO_CORNER_RADIUS_PT, WALL_COLORS } from './wall-style'
 
 const BRIGHT_MARGIN_PT = 1
 
-interface DimmingLayerProps {
-  brightHolds: Circle[]
-}
-
-/** Dims the photo, except inside `brightHolds`. */
-export function DimmingLayer({ brightHolds }: DimmingLayerProps): ReactElement {
+/** Dims the photo, except inside `clip`. */
+export function ClippedDimming({
+  clip
+}: Pick<ComponentProps<typeof Group>, 'clip'>): ReactElement {
   const { imageSize } = useCanvas()
-  const clip = createCirclesPath(brightHolds, imageSize, BRIGHT_MARGIN_PT)
   return (
     <Group clip={clip} invertClip>
       <RoundedRect
@@ -28,4 +25,15 @@ export function DimmingLayer({ brightHolds }: DimmingLayerProps): ReactElement {
       />
     </Group>
   )
+}
+
+interface DimmingLayerProps {
+  brightHolds: Circle[]
+}
+
+/** Dims the photo, except inside `brightHolds`. */
+export function DimmingLayer({ brightHolds }: DimmingLayerProps): ReactElement {
+  const { imageSize } = useCanvas()
+  const clip = createCirclesPath(brightHolds, imageSize, BRIGHT_MARGIN_PT)
+  return <ClippedDimming clip={clip} />
 }

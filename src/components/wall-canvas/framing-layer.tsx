@@ -1,9 +1,4 @@
-import {
-  Group,
-  Path,
-  RoundedRect,
-  type SkPath
-} from '@shopify/react-native-skia'
+import { Group, Path, type SkPath } from '@shopify/react-native-skia'
 import type { ReactElement } from 'react'
 import {
   type DerivedValue,
@@ -14,17 +9,14 @@ import {
 import type { Framing } from '@/lib/geometry/framing'
 
 import { useCanvas } from './canvas-context'
+import { ClippedDimming } from './dimming-layer'
 import {
   createCornerRingsPath,
   createCropRect,
   createEdgeBarsPath,
   createWallOutlinePath
 } from './framing-paths'
-import {
-  MARKER_STYLES,
-  PHOTO_CORNER_RADIUS_PT,
-  WALL_COLORS
-} from './wall-style'
+import { MARKER_STYLES, WALL_COLORS } from './wall-style'
 
 const OUTLINE_WIDTH_PT = 1
 
@@ -88,15 +80,7 @@ export function FramingLayer({
 
   return (
     <>
-      <Group clip={cropRect} invertClip>
-        <RoundedRect
-          x={0}
-          y={0}
-          {...imageSize}
-          r={PHOTO_CORNER_RADIUS_PT}
-          color={WALL_COLORS.dimming}
-        />
-      </Group>
+      <ClippedDimming clip={cropRect} />
       <OutlinedPath path={wallOutline} widthPt={1.5} color={wallColor} />
       <OutlinedPath path={edgeBars} widthPt={6} />
       <OutlinedPath path={cornerRings} widthPt={3.5} color={wallColor} />
