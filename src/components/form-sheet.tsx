@@ -82,6 +82,7 @@ function PresentedSheet({
           </BottomSheet.Footer>
         )
       }
+      accessibilityOptions={{ paneTitle: title }}
       dismissible={isDismissible}
       initialDetentIndex={0}
       style={SHRINK_STYLE}
