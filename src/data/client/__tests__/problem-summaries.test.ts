@@ -37,6 +37,15 @@ it('counts sends apart from project attempts', () => {
   ])
 })
 
+it('returns a name that resembles JSON as text', () => {
+  const name = '["🧗", "a\\b"]'
+  insertTestProblem(store, { name })
+
+  expect(store.runQuery(listProblemSummaries, 'wall-1')).toMatchObject([
+    { name }
+  ])
+})
+
 it('omits the problems of other walls', () => {
   insertTestProblem(store)
 
@@ -47,7 +56,9 @@ it('returns the markers of the requested problems only', () => {
   const problemId = insertLine('a1', 'a9')
   insertLine('b1', 'b9')
 
-  expect(store.runQuery(listProblemMarkers, problemId)).toMatchObject([
+  expect(
+    store.runQuery(listProblemMarkers, JSON.stringify([problemId]))
+  ).toMatchObject([
     { role: 'start', x: 0.1, y: 0.9 },
     { role: 'end', x: 0.1, y: 0.1 }
   ])

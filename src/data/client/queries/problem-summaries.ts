@@ -18,28 +18,37 @@ export interface ProblemMarker extends Point {
 }
 
 /**
- * Returns a wall's problems without their holds, in one statement. It is
- * plain SQL, because Drizzle's mapping of each value is slow without a JIT.
+ * Returns a wall's problems without their holds. They arrive as one JSON
+ * array, which parses faster than the driver converts the values of each row.
  */
 export function listProblemSummaries(
   database: Database,
   wallId: string
 ): ProblemSummary[] {
-  return database.all<ProblemSummary>(sql`
-    select id, name, grade, source, createdAt,
-      (select count(*) from ascents
-        where problemId = problems.id) as ascentCount,
-      (select count(*) from ascents
-        where problemId = problems.id and result = 'sent') as sendCount
+  const [{ json }] = database.all<{ json: string }>(sql`
+    select json_group_array(json_object(
+      'id', id,
+      'name', name,
+      'grade', grade,
+      'source', source,
+      'createdAt', createdAt,
+      'ascentCount', (select count(*) from ascents
+        where problemId = problems.id),
+      'sendCount', (select count(*) from ascents
+        where problemId = problems.id and result = 'sent')
+    )) as json
     from problems
     where wallId = ${wallId}
   `)
+  return JSON.parse(json)
 }
 
+/** `problemIdsJson` is a JSON array, because a query's arguments are primitives. */
 export function listProblemMarkers(
   database: Database,
-  ...problemIds: string[]
+  problemIdsJson: string
 ): ProblemMarker[] {
+  const problemIds: string[] = JSON.parse(problemIdsJson)
   const { problemId, role } = problemHolds
   const { x, y, deletedAt } = holds
   return database
@@ -50,10 +59,7 @@ export function listProblemMarkers(
     .all()
 }
 
-/**
- * Returns the ids of the problems that match every Pro filter, or null when
- * none is set. `filtersJson` is JSON, because a query's arguments are primitives.
- */
+/** Returns the ids of the problems that match every Pro filter, or null when none is set. */
 export function listProFilterMatchIds(
   database: Database,
   wallId: string,

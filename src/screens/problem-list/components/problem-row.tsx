@@ -38,23 +38,22 @@ function StatusLabel({ status, label }: StatusLabelProps): ReactElement {
 interface ProblemRowProps {
   item: RowItem
   photo: WallPhoto
-  /** The problems whose markers are read together, this one included. */
-  pageProblemIds: string[]
+  /** The ids of the problems whose markers are read together, this one included. */
+  pageIdsJson: string
   onOpen: (problemId: string) => void
 }
 
 export function ProblemRow({
   item,
   photo,
-  pageProblemIds,
+  pageIdsJson,
   onOpen
 }: ProblemRowProps): ReactElement {
   const { problem, isFirst, isLast } = item
   const { sendCount, ascentCount } = problem
-  const markers = useDatabaseQuery(
-    listProblemMarkers,
-    ...pageProblemIds
-  ).filter(marker => marker.problemId === problem.id)
+  const markers = useDatabaseQuery(listProblemMarkers, pageIdsJson).filter(
+    marker => marker.problemId === problem.id
+  )
 
   return (
     <Pressable

@@ -94,7 +94,7 @@ export function ProblemSections({
             <ProblemRow
               item={item}
               photo={photo}
-              pageProblemIds={getPageIds(problemIds, item.index)}
+              pageIdsJson={JSON.stringify(getPageIds(problemIds, item.index))}
               onOpen={openProblem}
             />
           )}
