@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { eq } from 'drizzle-orm'
 import { drizzle } from 'drizzle-orm/sql-js'
 
@@ -112,7 +112,7 @@ describe('sort', () => {
     await enterText('Type RESET to confirm', 'RESET')
     await pressButton('Reset wall')
 
-    expect(countProblems(openDatabase(), 'wall-1')).toBe(0)
+    await waitFor(() => expect(countProblems(openDatabase(), 'wall-1')).toBe(0))
     screen.unmount()
     await openProblemList({ services: { settingsStorage } })
     expect(listProblemNames()).toEqual(['Slab', 'Roof', 'Arête'])
