@@ -81,7 +81,10 @@ export function* searchProblem(
     const progress = index / tryLimit
     const task = startTry(state, index)
     const problems = yield* scaleProgress(task, progress, progress)
-    for (const problem of problems) recordProblem(state, problem)
+    for (const problem of problems) {
+      yield progress
+      recordProblem(state, problem)
+    }
 
     const extraTryCount = state.penalty * TRY_FRACTION_PER_PENALTY * tryLimit
     endIndex = Math.min(endIndex, index + 1 + Math.round(extraTryCount))
