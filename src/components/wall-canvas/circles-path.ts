@@ -4,7 +4,7 @@ import type { Circle, Size } from '@/data/shared/wall'
 
 import { convertToLayerCircle } from './canvas-context'
 
-/** Returns one path for all `circles`, so that 2,000 holds need one draw call. */
+/** Returns one path for all `circles`, for a paint that treats them as one shape. */
 export function createCirclesPath(
   circles: Circle[],
   imageSize: Size,

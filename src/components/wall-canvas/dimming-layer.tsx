@@ -1,21 +1,23 @@
-import { Group, RoundedRect } from '@shopify/react-native-skia'
-import type { ComponentProps, ReactElement } from 'react'
+import { BlendMode, Picture, RoundedRect } from '@shopify/react-native-skia'
+import type { ReactElement } from 'react'
 
 import type { Circle } from '@/data/shared/wall'
 
 import { useCanvas } from './canvas-context'
-import { createCirclesPath } from './circles-path'
+import { createCirclesPicture, createPaint } from './circles-picture'
 import { PHOTO_CORNER_RADIUS_PT, WALL_COLORS } from './wall-style'
 
-const BRIGHT_MARGIN_PT = 1
+interface DimmingLayerProps {
+  brightHolds: Circle[]
+}
 
-/** Dims the photo, except inside `clip`. */
-export function ClippedDimming({
-  clip
-}: Pick<ComponentProps<typeof Group>, 'clip'>): ReactElement {
+/** Dims the photo, and then clears the canvas inside `brightHolds`, so it must be the first layer. */
+export function DimmingLayer({ brightHolds }: DimmingLayerProps): ReactElement {
   const { imageSize } = useCanvas()
+  const paint = createPaint(WALL_COLORS.neutral)
+  paint.setBlendMode(BlendMode.Clear)
   return (
-    <Group clip={clip} invertClip>
+    <>
       <RoundedRect
         x={0}
         y={0}
@@ -23,17 +25,7 @@ export function ClippedDimming({
         r={PHOTO_CORNER_RADIUS_PT}
         color={WALL_COLORS.dimming}
       />
-    </Group>
+      <Picture picture={createCirclesPicture(brightHolds, imageSize, paint)} />
+    </>
   )
-}
-
-interface DimmingLayerProps {
-  brightHolds: Circle[]
-}
-
-/** Dims the photo, except inside `brightHolds`. */
-export function DimmingLayer({ brightHolds }: DimmingLayerProps): ReactElement {
-  const { imageSize } = useCanvas()
-  const clip = createCirclesPath(brightHolds, imageSize, BRIGHT_MARGIN_PT)
-  return <ClippedDimming clip={clip} />
 }

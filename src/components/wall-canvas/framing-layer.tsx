@@ -9,7 +9,7 @@ import {
 import type { Framing } from '@/lib/geometry/framing'
 
 import { useCanvas } from './canvas-context'
-import { ClippedDimming } from './dimming-layer'
+import { DimmingLayer } from './dimming-layer'
 import {
   createCornerRingsPath,
   createCropRect,
@@ -80,7 +80,9 @@ export function FramingLayer({
 
   return (
     <>
-      <ClippedDimming clip={cropRect} />
+      <Group clip={cropRect} invertClip>
+        <DimmingLayer brightHolds={[]} />
+      </Group>
       <OutlinedPath path={wallOutline} widthPt={1.5} color={wallColor} />
       <OutlinedPath path={edgeBars} widthPt={6} />
       <OutlinedPath path={cornerRings} widthPt={3.5} color={wallColor} />

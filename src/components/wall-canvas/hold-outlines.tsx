@@ -1,22 +1,18 @@
-import { Path } from '@shopify/react-native-skia'
+import { Picture } from '@shopify/react-native-skia'
 import type { ReactElement } from 'react'
 
 import type { Circle } from '@/data/shared/wall'
 
-import { useCanvas, useZoomAdjustedLength } from './canvas-context'
-import { createCirclesPath } from './circles-path'
+import { useCanvas } from './canvas-context'
+import { createCirclesPicture, createPaint } from './circles-picture'
 import { WALL_COLORS } from './wall-style'
+
+/** Skia draws this width as one pixel at every zoom. */
+const HAIRLINE_WIDTH = 0
 
 /** Faint rings that show which holds can be tapped. */
 export function HoldOutlines({ holds }: { holds: Circle[] }): ReactElement {
   const { imageSize } = useCanvas()
-  const strokeWidth = useZoomAdjustedLength(1)
-  return (
-    <Path
-      path={createCirclesPath(holds, imageSize)}
-      style="stroke"
-      strokeWidth={strokeWidth}
-      color={WALL_COLORS.unusedHold}
-    />
-  )
+  const paint = createPaint(WALL_COLORS.unusedHold, HAIRLINE_WIDTH)
+  return <Picture picture={createCirclesPicture(holds, imageSize, paint)} />
 }

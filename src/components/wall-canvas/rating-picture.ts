@@ -1,6 +1,5 @@
 import {
   createPicture,
-  PaintStyle,
   type SkCanvas,
   type SkFont,
   Skia,
@@ -11,6 +10,7 @@ import {
 import type { Hold, Size } from '@/data/shared/wall'
 
 import { convertToLayerCircle } from './canvas-context'
+import { createPaint, drawCircles } from './circles-picture'
 import { RATING_COLORS } from './rating-style'
 import { WALL_COLORS } from './wall-style'
 
@@ -30,23 +30,6 @@ export interface RatingPictureStyle {
   /** In layer points. */
   badgeRadius: number
   font: SkFont | null
-}
-
-/** Returns a stroke paint, or a fill paint without `strokeWidth`. */
-function createPaint(color: string, strokeWidth?: number): SkPaint {
-  'worklet'
-  const paint = Skia.Paint()
-  paint.setColor(Skia.Color(color))
-  if (strokeWidth !== undefined) {
-    paint.setStyle(PaintStyle.Stroke)
-    paint.setStrokeWidth(strokeWidth)
-  }
-  return paint
-}
-
-function drawCircles(canvas: SkCanvas, markers: Hold[], paint: SkPaint): void {
-  'worklet'
-  for (const { x, y, radius } of markers) canvas.drawCircle(x, y, radius, paint)
 }
 
 function createOutlinePaint(ringWidth: number, badgeRadius: number): SkPaint {
