@@ -5,7 +5,7 @@ import { assertBackupSize } from '@/lib/backup/backup-error'
 import { mapPages, mapTasks } from '@/lib/backup/map-tasks'
 import { writeBackup } from '@/lib/backup/write-backup'
 import { writeLogbookCsv } from '@/lib/backup/write-logbook-csv'
-import { scaleProgress } from '@/lib/generation/scale-progress'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 import type { ImageStorage } from '@/services/image-storage'
 

@@ -7,7 +7,6 @@ export const HOLD_ROLES = ['start', 'hand', 'foot', 'end'] as const
 export type HoldRole = (typeof HOLD_ROLES)[number]
 
 export const PROBLEM_SOURCES = ['generated', 'manual'] as const
-export type ProblemSource = (typeof PROBLEM_SOURCES)[number]
 
 export const PROBLEM_LENGTHS = ['short', 'medium', 'long'] as const
 export type ProblemLength = (typeof PROBLEM_LENGTHS)[number]

@@ -1,4 +1,4 @@
-import { scaleProgress } from '@/lib/generation/scale-progress'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 /** Runs one task per item, each as an equal part of the progress. */

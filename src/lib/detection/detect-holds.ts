@@ -1,5 +1,5 @@
 import type { Circle } from '@/data/shared/wall'
-import { scaleProgress } from '@/lib/generation/scale-progress'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { convertColors } from './color-space'

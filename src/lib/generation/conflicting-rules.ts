@@ -1,10 +1,10 @@
 import type { GenRule } from '@/data/shared/gen-rule'
 import type { WallLayout } from '@/lib/geometry/wall-layout'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { findProvenCause } from './failure-cause'
 import type { GenerationRequest } from './generation-request'
-import { scaleProgress } from './scale-progress'
 import { searchProblem } from './search/search-problem'
 import { createSearchSpace } from './search-space'
 

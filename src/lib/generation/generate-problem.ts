@@ -1,6 +1,7 @@
 import type { GenRule } from '@/data/shared/gen-rule'
 import type { ProblemHold } from '@/data/shared/problem'
 import type { WallLayout } from '@/lib/geometry/wall-layout'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { findConflictingRuleKinds } from './conflicting-rules'
@@ -14,7 +15,6 @@ import type {
   GenerationSettings
 } from './generation-request'
 import { findNearestSettings } from './nearest-settings'
-import { scaleProgress } from './scale-progress'
 import { searchProblem } from './search/search-problem'
 import { createSearchSpace, type SearchSpace } from './search-space'
 

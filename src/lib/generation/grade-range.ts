@@ -2,12 +2,12 @@ import { MAX_GRADE, MIN_GRADE } from '@/data/shared/limits'
 import type { ProblemLength } from '@/data/shared/problem'
 import type { WallLayout } from '@/lib/geometry/wall-layout'
 import { clampGrade } from '@/lib/grading/grade-formula'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { findCauseForLength } from './failure-cause'
 import { type GenerationOptions, GRADE_TOLERANCE } from './generation-request'
 import { getRange, type Range } from './range'
-import { scaleProgress } from './scale-progress'
 import { searchProblem } from './search/search-problem'
 import { createSearchSpace } from './search-space'
 

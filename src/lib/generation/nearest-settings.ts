@@ -1,5 +1,6 @@
 import { MAX_GRADE, MIN_GRADE } from '@/data/shared/limits'
 import { PROBLEM_LENGTHS } from '@/data/shared/problem'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import {
@@ -9,7 +10,6 @@ import {
   getSearchCause
 } from './failure-cause'
 import type { GenerationSettings } from './generation-request'
-import { scaleProgress } from './scale-progress'
 import { getGradeBounds } from './search/search-bounds'
 import { searchProblem } from './search/search-problem'
 import type { SearchSpace } from './search-space'

@@ -13,8 +13,8 @@ import {
 } from './search/reach-graph'
 import { createRuleSet, type RuleSet } from './search/rule-set'
 
-const START_ZONE_FRACTION = 0.3
-const END_ZONE_FRACTION = 0.15
+export const START_ZONE_FRACTION = 0.3
+export const END_ZONE_FRACTION = 0.15
 export const MAX_PATH_DISTANCE_M = 0.5
 
 /** Everything that a search needs and that is the same for all grades and lengths. */

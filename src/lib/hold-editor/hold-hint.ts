@@ -1,6 +1,9 @@
-import { DEFAULT_ARM_SPAN_M, MIN_HOLD_COUNT } from '@/data/shared/limits'
+import { MIN_HOLD_COUNT } from '@/data/shared/limits'
 import type { Hold, WallGeometry } from '@/data/shared/wall'
-import { createSearchSpace } from '@/lib/generation/search-space'
+import {
+  END_ZONE_FRACTION,
+  START_ZONE_FRACTION
+} from '@/lib/generation/search-space'
 import { createWallLayout } from '@/lib/geometry/wall-layout'
 
 type HoldHint = 'EMPTY_START_ZONE' | 'EMPTY_END_ZONE' | 'UNIFORM_DIFFICULTY'
@@ -12,19 +15,15 @@ export function getHoldHint(
 ): HoldHint | null {
   if (holds.length < MIN_HOLD_COUNT) return null
 
-  // The generator moves an empty zone. One sentinel in each zone prevents that.
-  const sentinels = (['bottomLeft', 'topLeft'] as const).map(name => ({
-    ...holds[0],
-    ...wall.corners[name],
-    id: name,
-    defaultType: null
-  }))
-  const { start, end } = createSearchSpace(
-    createWallLayout(wall, [...holds, ...sentinels]),
-    { rules: [], armSpanM: DEFAULT_ARM_SPAN_M, wallGradeOffset: 0 }
-  ).allowedHolds
-  if (start.length === 1) return 'EMPTY_START_ZONE'
-  if (end.length === 1) return 'EMPTY_END_ZONE'
+  const heightFractions = createWallLayout(wall, holds)
+    .holds.filter(hold => hold.defaultType !== 'foot')
+    .map(hold => hold.positionM.y / wall.heightM)
+  if (Math.min(...heightFractions) > START_ZONE_FRACTION) {
+    return 'EMPTY_START_ZONE'
+  }
+  if (Math.max(...heightFractions) < 1 - END_ZONE_FRACTION) {
+    return 'EMPTY_END_ZONE'
+  }
 
   const isUniform = holds.every(hold => hold.difficulty === holds[0].difficulty)
   return isUniform ? 'UNIFORM_DIFFICULTY' : null

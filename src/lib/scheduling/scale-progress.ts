@@ -1,4 +1,4 @@
-import type { SlicedTask } from '@/lib/scheduling/sliced-task'
+import type { SlicedTask } from './sliced-task'
 
 /** Runs `task` as the part of a larger task between two progress values. */
 export function* scaleProgress<Result>(

@@ -1,6 +1,7 @@
 import type { ProblemHold } from '@/data/shared/problem'
 import { type HoldsByRole, listProblemHolds } from '@/lib/grading/holds-by-role'
 import { createRandom, type Random } from '@/lib/random/seeded-random'
+import { scaleProgress } from '@/lib/scheduling/scale-progress'
 import type { SlicedTask } from '@/lib/scheduling/sliced-task'
 
 import { type GenerationSettings, GRADE_TOLERANCE } from '../generation-request'
@@ -12,7 +13,6 @@ import {
 import { planProblem } from '../planning/plan-problem'
 import { getProblemKey } from '../problem-key'
 import { runTry } from './run-try'
-import { scaleProgress } from '../scale-progress'
 import { getTryLimit, isGradeOutOfRange } from './search-budget'
 import { getFootPenalty, getSequencePenalty } from '../scoring/score-problem'
 import type { SearchSpace } from '../search-space'
