@@ -1,10 +1,13 @@
 import type { Locator, Page } from '@playwright/test'
+import { setTimeout } from 'node:timers/promises'
 import sharp from 'sharp'
 
 import type { Point, Rect } from '@/data/shared/wall'
 
 const STEPS_PER_SEGMENT = 8
 const PINCH_START_RADIUS_PX = 20
+/** Chromium turns a release in motion into a fling, which consumes the next tap. */
+const RELEASE_DELAY_MS = 100
 const COLOR_TOLERANCE = 24
 
 /** Touches the visible wall canvas. Points are fractions of the photo, at the current zoom. */
@@ -98,6 +101,7 @@ export class CanvasDriver {
         )
       }
     }
+    await setTimeout(RELEASE_DELAY_MS)
     await dispatchTouch('touchEnd', [])
     await session.detach()
   }
