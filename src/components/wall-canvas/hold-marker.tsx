@@ -12,7 +12,7 @@ import {
 import { MARKER_STYLES, type MarkerKind, WALL_COLORS } from './wall-style'
 
 const RING_GAP_PT = 2.5
-const MIN_RING_RADIUS_PT = 5
+const MIN_RING_RADIUS_PT = 7
 const OUTLINE_WIDTH_RATIO = 1.75
 /** Keeps the ring of a tiny hold open. A fraction of the ring radius. */
 const MAX_STROKE_WIDTH = 0.36

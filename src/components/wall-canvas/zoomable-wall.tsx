@@ -1,5 +1,10 @@
 import { Canvas, Group } from '@shopify/react-native-skia'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
@@ -8,10 +13,10 @@ import Animated, {
   useSharedValue
 } from 'react-native-reanimated'
 
-import type { WallPhoto } from '@/data/shared/wall'
+import type { Circle, WallPhoto } from '@/data/shared/wall'
+import { getFocusedZoom } from '@/lib/geometry/focused-zoom'
 import {
   clampZoom,
-  FITTED_ZOOM,
   getZoomedImageRect,
   type Viewport
 } from '@/lib/geometry/viewport'
@@ -29,6 +34,8 @@ export interface ZoomableWallProps extends CanvasGestureHandlers {
   photo: WallPhoto
   viewport: Viewport
   accessibilityLabel: string
+  /** Brings `holds` into view at first, and whenever `key` changes. */
+  focus?: { key: string; holds: Circle[] }
   /** Skia layers. They can call useCanvas, but no other React context reaches them. */
   children?: ReactNode
 }
@@ -37,18 +44,22 @@ export function ZoomableWall({
   photo,
   viewport,
   accessibilityLabel,
+  focus,
   children,
   onTap,
   dragOverride,
   pinchOverride
 }: ZoomableWallProps): ReactElement {
-  const zoom = useSharedValue(FITTED_ZOOM)
+  const focusedZoom = getFocusedZoom(viewport, focus?.holds ?? [])
+  const zoom = useSharedValue(focusedZoom)
   const handlers = { onTap, dragOverride, pinchOverride }
   const gesture = useCanvasGesture(viewport, zoom, handlers)
   const { width, height } = viewport.imageRect
   const imageSize = { width, height }
 
   useEffect(() => zoom.set(clampZoom(viewport, zoom.get())), [viewport, zoom])
+  const applyFocus = useEffectEvent(() => zoom.set(focusedZoom))
+  useEffect(() => applyFocus(), [focus?.key])
 
   const zoomScale = useDerivedValue(() => zoom.get().scale)
   const transform = useDerivedValue(() => {

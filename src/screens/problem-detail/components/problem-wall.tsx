@@ -28,6 +28,12 @@ export function ProblemWall({
       <WallCanvas
         photo={wall}
         holds={[...holds, ...deletedHolds]}
+        focus={{
+          key: problem.id,
+          holds: problem.holds.flatMap(
+            ({ holdId }) => layout.holdsById.get(holdId) ?? []
+          )
+        }}
         accessibilityLabel={t('problemDetail.wallLabel', {
           name: problem.name
         })}

@@ -80,6 +80,12 @@ export function EditorCanvas({
       photo={wall}
       holds={[...holds, ...deletedHolds]}
       accessibilityLabel={t('editor.canvasLabel')}
+      focus={{
+        key: editor.problemId,
+        holds: editor.values.holds.flatMap(
+          ({ holdId }) => layout.holdsById.get(holdId) ?? []
+        )
+      }}
       onTap={handleTap}
     >
       <ProblemLayer
