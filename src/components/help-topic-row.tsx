@@ -19,6 +19,8 @@ const TOPIC_ICONS: Record<HelpTopic, IconName> = {
   logging: 'logbook',
   sharing: 'share',
   pro: 'pro',
+  generationRules: 'rules',
+  statistics: 'statistics',
   backup: 'backup',
   safety: 'safety',
   privacy: 'privacy'

@@ -11,7 +11,8 @@ export const HELP_GROUPS = [
       'logging'
     ]
   },
-  { name: 'app', topics: ['sharing', 'pro', 'backup', 'safety', 'privacy'] }
+  { name: 'pro', topics: ['pro', 'generationRules', 'statistics'] },
+  { name: 'app', topics: ['sharing', 'backup', 'safety', 'privacy'] }
 ] as const
 
 export type HelpTopic = (typeof HELP_GROUPS)[number]['topics'][number]

@@ -19,7 +19,7 @@ export function GenerationRulesScreen({
   if (!wallData) return <DeletedItemView />
   return (
     <>
-      <ScreenHeader title={t('rules.title')} helpTopic="pro" />
+      <ScreenHeader title={t('rules.title')} helpTopic="generationRules" />
       <RulesEditor wallData={wallData} onDone={closeScreen} />
     </>
   )

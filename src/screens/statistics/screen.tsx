@@ -79,7 +79,7 @@ export function StatisticsScreen({
 
   return (
     <>
-      <ScreenHeader title={t('statistics.title')} helpTopic="pro" />
+      <ScreenHeader title={t('statistics.title')} helpTopic="statistics" />
       {isPro ? (
         <WallStatistics wallData={wallData} />
       ) : (

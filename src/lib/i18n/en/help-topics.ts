@@ -259,6 +259,48 @@ export const helpTopics: Record<HelpTopic, TopicText> = {
       }
     ]
   },
+  generationRules: {
+    title: 'Choosing holds and rules',
+    intro:
+      'Steer what Generate sets. Each wall keeps its rules until you remove their chips, and they apply to Regenerate, Easier and Harder too.',
+    tips: [
+      {
+        title: 'Use, Start, End and Avoid',
+        text: 'Choose one, then tap holds. Tap a hold again to let it go. Your own start or end can be outside the usual zones.'
+      },
+      {
+        title: 'Path',
+        text: 'Draw the line with one finger, and the hand holds follow it. Draw again to replace it.'
+      },
+      {
+        title: 'Moves and feet',
+        text: 'Limit the longest move and the hold ratings, and choose a foot rule and how many foot holds you get.'
+      },
+      {
+        title: 'No problem found?',
+        text: "The message names any rules that clash. Tap a rule's chip to remove it."
+      }
+    ]
+  },
+  statistics: {
+    title: 'Reading your stats',
+    intro:
+      'Stats cover one wall. The range that you choose applies to all three charts.',
+    tips: [
+      {
+        title: 'Heat map',
+        text: 'Each number counts the problems on that hold that you saved or climbed in the range. Tap a hold to list them. A dashed ring is an unused hold.'
+      },
+      {
+        title: 'Sends per week',
+        text: 'Under Progress. Every send counts, repeats too. Weeks start on Monday.'
+      },
+      {
+        title: 'Grade pyramid',
+        text: 'Each problem that you sent counts once, at the grade that it has now.'
+      }
+    ]
+  },
   backup: {
     title: 'Backing up',
     intro:

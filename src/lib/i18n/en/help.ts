@@ -4,6 +4,7 @@ export const help = {
   groups: {
     wall: 'Your wall',
     problems: 'Problems',
+    pro: 'Pro',
     app: 'The app'
   },
   tips: 'Good to know',

@@ -33,7 +33,9 @@ export const RELATED_TOPICS: Record<HelpTopic, HelpTopic[]> = {
   sorting: ['logging'],
   logging: ['backup'],
   sharing: ['privacy'],
-  pro: ['generating', 'ratingHolds'],
+  pro: ['generationRules', 'statistics', 'ratingHolds'],
+  generationRules: ['generating', 'problemRules'],
+  statistics: ['logging'],
   backup: ['sharing', 'privacy'],
   safety: ['problemRules'],
   privacy: ['sharing', 'backup']
