@@ -1,4 +1,5 @@
 import type { ProblemHold } from '@/data/shared/problem'
+import { clampToRange } from '@/lib/geometry/clamp'
 import type { SurfaceHold, WallLayout } from '@/lib/geometry/wall-layout'
 import { clampGrade } from '@/lib/grading/grade-formula'
 import {
@@ -13,7 +14,8 @@ import type { GenerationOptions } from './generation-request'
 import {
   getGradeError,
   type GradedProblem,
-  gradeProblem
+  gradeProblem,
+  MAX_ROUNDING_ERROR
 } from './search/graded-problem'
 import { createSearchSpace, type SearchSpace } from './search-space'
 
@@ -53,9 +55,7 @@ export function adjustGrade(
   )
   if (original.moveOrder.moves.length === 0) return null
 
-  const targetGrade = clampGrade(
-    original.grade + GRADE_STEPS[request.direction]
-  )
+  const targetGrade = getTargetGrade(original.grade, request.direction)
   if (getGradeError(original, targetGrade) < MIN_GRADE_CHANGE) return null
 
   for (const maxShiftM of MAX_SHIFTS_M) {
@@ -71,6 +71,18 @@ export function adjustGrade(
     }
   }
   return null
+}
+
+/** Returns about one grade from `grade`, such that any accepted result rounds to the next grade. */
+function getTargetGrade(grade: number, direction: GradeDirection): number {
+  const exactGrade = clampGrade(grade + GRADE_STEPS[direction])
+  const roundedGrade = Math.round(exactGrade)
+  const maxOffset = MAX_ROUNDING_ERROR - ACCEPTED_GRADE_ERROR
+  return clampToRange(
+    exactGrade,
+    roundedGrade - maxOffset,
+    roundedGrade + maxOffset
+  )
 }
 
 function applyReplacements(

@@ -46,6 +46,14 @@ describe.each([
     }
   })
 
+  it('changes the displayed grade by one', () => {
+    for (const { holds, adjustment } of samples) {
+      expect(Math.round(getGrade(adjustment.holds))).toBe(
+        Math.round(getGrade(holds)) + gradeStep
+      )
+    }
+  })
+
   it('keeps the zones, the reach limit and the feet valid', () => {
     for (const { request, adjustment } of samples) {
       expect(
