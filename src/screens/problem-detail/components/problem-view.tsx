@@ -66,7 +66,7 @@ export function ProblemView({
       <ProblemWall problem={problem} wallData={wallData} />
       <ScrollView
         key={problemId}
-        className="min-h-46 flex-1"
+        className="h-46 shrink-0 grow"
         contentContainerClassName="w-full max-w-2xl gap-4 self-center px-4 pt-1 pb-3"
       >
         <ProblemOverview

@@ -15,16 +15,15 @@ interface ProblemWallProps {
   wallData: WallData
 }
 
-/** Takes two thirds of the free height, or less when the photo needs less. */
+/** As tall as the photo needs, or as the rest of the screen allows. */
 export function ProblemWall({
   problem,
   wallData: { wall, holds, deletedHolds, layout }
 }: ProblemWallProps): ReactElement {
   const { width } = useWindowDimensions()
-  const maxHeight =
-    width * Math.max(wall.imageH / wall.imageW, MIN_HEIGHT_RATIO)
+  const height = width * Math.max(wall.imageH / wall.imageW, MIN_HEIGHT_RATIO)
   return (
-    <View className="flex-2" style={{ maxHeight }}>
+    <View className="shrink" style={{ height }}>
       <WallCanvas
         photo={wall}
         holds={[...holds, ...deletedHolds]}

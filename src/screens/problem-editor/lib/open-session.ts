@@ -52,7 +52,9 @@ export function openSession(
 
   const restored = {
     ...createDocument(problemId, draft.values),
-    hasManualEdits: true
+    hasManualEdits: true,
+    // A draft does not record where its name came from, so Regenerate keeps an unsaved one.
+    isNameTyped: draft.values.name !== savedValues?.name
   }
   // Undo leads from the restored edits back to the saved problem.
   const initialHistory = savedValues
