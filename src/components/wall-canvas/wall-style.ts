@@ -6,7 +6,6 @@ export const PHOTO_CORNER_RADIUS_PT = 12
 export const WALL_COLORS = {
   dimming: 'rgba(0, 0, 0, 0.52)',
   outline: 'rgba(10, 10, 12, 0.9)',
-  unusedHold: 'rgba(255, 255, 255, 0.45)',
   neutral: '#ffffff'
 } as const
 
