@@ -23,13 +23,8 @@ export function SharedWallCard({
   holdCount,
   children
 }: SharedWallCardProps): ReactElement {
-  const { formatLength } = useFormatters()
+  const { formatWallAttributes } = useFormatters()
   const aspectRatio = wall.imageW / wall.imageH
-  const attributes = [
-    t(`common.wallTypes.${wall.type}`),
-    `${formatLength(wall.widthM)} × ${formatLength(wall.heightM)}`,
-    t('common.angle', { angleDeg: wall.angleDeg })
-  ]
   return (
     <Surface className="overflow-hidden p-0">
       <View
@@ -47,7 +42,7 @@ export function SharedWallCard({
         <Text className="text-sm text-muted">
           {t('common.holdCount', { count: holdCount })}
         </Text>
-        <Text className="text-sm text-muted">{attributes.join(' · ')}</Text>
+        <Text className="text-sm text-muted">{formatWallAttributes(wall)}</Text>
       </View>
     </Surface>
   )

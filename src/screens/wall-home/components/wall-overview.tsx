@@ -17,16 +17,11 @@ export function WallOverview({
   wall,
   holdCount
 }: WallOverviewProps): ReactElement {
-  const { formatLength } = useFormatters()
+  const { formatWallAttributes } = useFormatters()
   const problemCount = useDatabaseQuery(countProblems, wall.id)
   const counts = [
     t('common.holdCount', { count: holdCount }),
     t('common.problemCount', { count: problemCount })
-  ]
-  const attributes = [
-    t(`common.wallTypes.${wall.type}`),
-    `${formatLength(wall.widthM)} × ${formatLength(wall.heightM)}`,
-    t('common.angle', { angleDeg: wall.angleDeg })
   ]
   return (
     <View className="pb-1">
@@ -40,7 +35,7 @@ export function WallOverview({
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="text-center text-sm text-muted"
       >
-        {attributes.join(' · ')}
+        {formatWallAttributes(wall)}
       </Text>
     </View>
   )
