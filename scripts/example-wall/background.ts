@@ -7,7 +7,7 @@ import {
   mixColors,
   scaleColor
 } from './color'
-import { applySmoothstep, getGridOffset, interpolate } from './math'
+import { applySmoothstep, getGridOffset, interpolateValue } from './math'
 import { sampleFractalNoise, sampleNoise } from './noise'
 import type { Texel } from './surface'
 import { KICKBOARD_HEIGHT_M, WALL } from './wall'
@@ -63,7 +63,7 @@ function getPlywoodColor({ x, y }: Point): Color {
   const { top, bottom } = KICKBOARD_BRIGHTNESS
   const brightness =
     panelY < 0
-      ? interpolate(top, bottom, Math.sqrt(-panelY / KICKBOARD_HEIGHT_M))
+      ? interpolateValue(top, bottom, Math.sqrt(-panelY / KICKBOARD_HEIGHT_M))
       : 1 + PANEL_BRIGHTNESS_VARIATION * sampleNoise(panelIndex, 0)
   return scaleColor(color, brightness * (1 - SEAM_OPACITY * seam))
 }
@@ -84,7 +84,11 @@ function getMatTexel({ x, y }: Point, edgeDistanceM: number): Texel {
 }
 
 function getRoomTexel({ x, y }: Point): Texel {
-  const brightness = interpolate(1, 0.1, applySmoothstep(-1, WALL.heightM, y))
+  const brightness = interpolateValue(
+    1,
+    0.1,
+    applySmoothstep(-1, WALL.heightM, y)
+  )
   const stain = 0.15 * sampleFractalNoise(14 * x, 14 * y)
   return {
     color: scaleColor(ROOM_COLOR, brightness * (1 + stain)),

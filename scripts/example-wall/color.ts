@@ -1,4 +1,4 @@
-import { interpolate } from './math'
+import { interpolateValue } from './math'
 
 const GAMMA = 2.2
 
@@ -20,9 +20,9 @@ export function encodeChannel(value: number): number {
 
 export function mixColors(from: Color, to: Color, ratio: number): Color {
   return [
-    interpolate(from[0], to[0], ratio),
-    interpolate(from[1], to[1], ratio),
-    interpolate(from[2], to[2], ratio)
+    interpolateValue(from[0], to[0], ratio),
+    interpolateValue(from[1], to[1], ratio),
+    interpolateValue(from[2], to[2], ratio)
   ]
 }
 

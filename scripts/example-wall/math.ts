@@ -6,7 +6,11 @@ export interface Vector extends Point {
   z: number
 }
 
-export function interpolate(from: number, to: number, ratio: number): number {
+export function interpolateValue(
+  from: number,
+  to: number,
+  ratio: number
+): number {
   return from + (to - from) * ratio
 }
 

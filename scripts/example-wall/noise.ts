@@ -1,6 +1,6 @@
 import { createRandom } from '@/lib/random/seeded-random'
 
-import { interpolate } from './math'
+import { interpolateValue } from './math'
 
 const LATTICE_SEED = 1
 const LATTICE_SIZE = 256
@@ -26,9 +26,13 @@ export function sampleNoise(x: number, y: number): number {
   const column = Math.floor(x)
   const row = Math.floor(y)
   const ratioX = easeFraction(x - column)
-  return interpolate(
-    interpolate(readLattice(column, row), readLattice(column + 1, row), ratioX),
-    interpolate(
+  return interpolateValue(
+    interpolateValue(
+      readLattice(column, row),
+      readLattice(column + 1, row),
+      ratioX
+    ),
+    interpolateValue(
       readLattice(column, row + 1),
       readLattice(column + 1, row + 1),
       ratioX

@@ -1,4 +1,4 @@
-import { applySmoothstep, interpolate, type Vector } from './math'
+import { applySmoothstep, interpolateValue, type Vector } from './math'
 import { COLUMN_COUNT, PIXELS_PER_M } from './surface'
 
 /** From the crevice at a hold's base to the wide shade between holds. */
@@ -46,7 +46,7 @@ export function createShadowMap(
   const sourceOffset = direction.x / direction.y - COLUMN_COUNT
   const leftOffset = Math.floor(sourceOffset)
   for (let index = -leftOffset; index < depthsM.length; index++) {
-    const inheritedM = interpolate(
+    const inheritedM = interpolateValue(
       boundariesM[index + leftOffset],
       boundariesM[index + leftOffset + 1],
       sourceOffset - leftOffset

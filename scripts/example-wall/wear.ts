@@ -3,7 +3,12 @@ import { type Random, pickNumber } from '@/lib/random/seeded-random'
 
 import { CHALK_COLOR, type Color, mixColors, RUBBER_COLOR } from './color'
 import type { PlacedHold } from './layout'
-import { applySmoothstep, getLength, interpolate, rotatePoint } from './math'
+import {
+  applySmoothstep,
+  getLength,
+  interpolateValue,
+  rotatePoint
+} from './math'
 import { sampleFractalNoise } from './noise'
 import { paintCircle, type Surface } from './surface'
 import { WALL } from './wall'
@@ -88,7 +93,7 @@ export function paintScuffs(
   const scuffCount = MAX_SCUFF_COUNT * applySmoothstep(WALL.heightM, 0, y)
   for (let index = 1; index < scuffCount; index++) {
     // Cubing makes most scuffs thin lines, and few of them wide.
-    const halfWidthM = interpolate(...SCUFF_HALF_WIDTH_M, random() ** 3)
+    const halfWidthM = interpolateValue(...SCUFF_HALF_WIDTH_M, random() ** 3)
     const smear = {
       color: RUBBER_COLOR,
       opacity: pickNumber(random, ...SCUFF_OPACITY),

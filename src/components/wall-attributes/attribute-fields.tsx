@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { MAX_ANGLE_DEG, MIN_ANGLE_DEG } from '@/data/shared/limits'
 import { WALL_TYPES } from '@/data/shared/wall'
-import { parseDecimal } from '@/lib/format/parse-decimal'
+import { parseNumberInput } from '@/lib/format/parse-number-input'
 import { clampToRange } from '@/lib/geometry/clamp'
 import {
   getWallAspectRatio,
@@ -45,7 +45,7 @@ function TypeField({ control }: FieldProps): ReactElement {
 function AngleField({ control }: FieldProps): ReactElement {
   const { field } = useController({ control, name: 'angle' })
   const angleDeg = clampToRange(
-    Math.round(parseDecimal(field.value) ?? MIN_ANGLE_DEG),
+    Math.round(parseNumberInput(field.value) ?? MIN_ANGLE_DEG),
     MIN_ANGLE_DEG,
     MAX_ANGLE_DEG
   )

@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query'
 import type { Clock } from '@/services/clock'
 import type { Database } from '@/services/database'
 
-export interface MutationContext {
+export interface TransactionContext {
   /** The open transaction. */
   database: Database
   nowMs: number
@@ -19,7 +19,7 @@ export type Query<Args extends QueryArguments, Result> = (
 
 /** Must be synchronous: Drizzle commits at a callback's first await. */
 type Mutation<Args extends unknown[], Result> = (
-  context: MutationContext,
+  context: TransactionContext,
   ...args: Args
 ) => Result
 

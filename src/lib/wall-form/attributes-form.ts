@@ -4,7 +4,7 @@ import * as limits from '@/data/shared/limits'
 import { UNITS, type Units } from '@/data/shared/preferences'
 import { WALL_TYPES, type WallAttributes } from '@/data/shared/wall'
 import { convertFromMetres, convertToMetres } from '@/lib/format/length'
-import { parseDecimal } from '@/lib/format/parse-decimal'
+import { parseNumberInput } from '@/lib/format/parse-number-input'
 import { clampToRange } from '@/lib/geometry/clamp'
 
 /** The form's fields as they were typed, valid or not. */
@@ -41,7 +41,7 @@ export function estimateWidth(
   { height, units }: Pick<AttributesForm, 'height' | 'units'>,
   aspectRatio: number
 ): string {
-  const heightValue = parseDecimal(height)
+  const heightValue = parseNumberInput(height)
   if (heightValue === null) return ''
   const widthM = clampToRange(
     convertToMetres(heightValue, units) * aspectRatio,
@@ -59,7 +59,7 @@ export function resumeAttributesForm(
   aspectRatio: number
 ): AttributesForm {
   function convertLength(text: string): string {
-    const value = parseDecimal(text)
+    const value = parseNumberInput(text)
     return value === null || form.units === units
       ? text
       : String(convertFromMetres(convertToMetres(value, form.units), units))

@@ -4,14 +4,14 @@ import * as limits from '@/data/shared/limits'
 import type { Units } from '@/data/shared/preferences'
 import type { WallAttributes } from '@/data/shared/wall'
 import { convertFromMetres, convertToMetres } from '@/lib/format/length'
-import { parseDecimal } from '@/lib/format/parse-decimal'
+import { parseNumberInput } from '@/lib/format/parse-number-input'
 import { clampToRange } from '@/lib/geometry/clamp'
 import { t } from '@/lib/i18n'
 
 import { type AttributesForm, attributesFormSchema } from './attributes-form'
 
 function createNumberParser(schema: z.ZodNumber): z.ZodType<number, string> {
-  return z.string().transform(parseDecimal).pipe(schema)
+  return z.string().transform(parseNumberInput).pipe(schema)
 }
 
 /**

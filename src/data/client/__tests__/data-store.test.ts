@@ -1,10 +1,10 @@
 import { createTestStore, insertTestWall } from '@/test/store'
 
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { findWall, listWallSummaries } from '../queries/walls'
 import { walls } from '../schema'
 
-function renameWalls({ database }: MutationContext, name: string) {
+function renameWalls({ database }: TransactionContext, name: string) {
   database.update(walls).set({ name }).run()
 }
 

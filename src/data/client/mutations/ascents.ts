@@ -4,7 +4,7 @@ import { type AscentValues, ascentValuesSchema } from '@/data/shared/ascent'
 import { getLatestAscentDate } from '@/lib/ascents/ascent-form'
 import { getLocalDate } from '@/lib/dates/local-date'
 
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { ascents } from '../schema'
 
 interface SaveAscentInput {
@@ -16,7 +16,7 @@ interface SaveAscentInput {
 
 /** Creates or replaces an ascent, and returns its id. */
 export function saveAscent(
-  { database, nowMs, createId }: MutationContext,
+  { database, nowMs, createId }: TransactionContext,
   input: SaveAscentInput
 ): string {
   const values = ascentValuesSchema.parse(input.values)
@@ -40,7 +40,7 @@ export function saveAscent(
 }
 
 export function deleteAscent(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   ascentId: string
 ): void {
   database.delete(ascents).where(eq(ascents.id, ascentId)).run()

@@ -5,13 +5,13 @@ import { type Hold, holdSchema } from '@/data/shared/wall'
 import { hasHoldValues } from '@/lib/hold-editor/hold-editor-reducer'
 
 import { insertRows } from './insert-rows'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { listHolds } from '../queries/holds'
 import { genRules, holds, problemHolds } from '../schema'
 
 /** A hold that a problem or one of its rules refers to is only marked as deleted. */
 function removeHolds(
-  { database, nowMs }: MutationContext,
+  { database, nowMs }: TransactionContext,
   holdIds: string[]
 ): void {
   if (holdIds.length === 0) return
@@ -35,14 +35,14 @@ function removeHolds(
     .run()
 }
 
-export function updateHold({ database }: MutationContext, hold: Hold): void {
+export function updateHold({ database }: TransactionContext, hold: Hold): void {
   const { id, ...values } = holdSchema.parse(hold)
   database.update(holds).set(values).where(eq(holds.id, id)).run()
 }
 
 /** Makes `wallHolds` the wall's holds, and writes only the rows that differ. */
 export function saveHolds(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   wallHolds: Hold[]
 ): void {

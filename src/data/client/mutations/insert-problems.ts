@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { BackupProblem, BackupWall } from '@/data/shared/backup'
 
 import { insertJsonRows } from './insert-json-rows'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import {
   ascents,
   genRules,
@@ -15,7 +15,7 @@ import {
 
 /** Inserts a wall's problems and drafts as they are, including those that saveProblem would reject. */
 export function insertProblems(
-  { database, createId }: MutationContext,
+  { database, createId }: TransactionContext,
   wall: BackupWall
 ): void {
   const wallId = wall.id

@@ -9,7 +9,7 @@ import { validateCorners } from '@/lib/geometry/corners'
 
 import { insertProblems } from './insert-problems'
 import { insertRows } from './insert-rows'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { holds, walls } from '../schema'
 
 export interface WallPhotos extends WallPhoto {
@@ -33,7 +33,7 @@ function expandPortableWall(wall: PortableWall, nowMs: number): BackupWall {
 
 /** Inserts a wall and everything on it under new ids, and returns the wall's id. */
 export function insertWall(
-  context: MutationContext,
+  context: TransactionContext,
   wall: PortableWall | BackupWall,
   photos: WallPhotos,
   tagIdsByOldId: ReadonlyMap<string, string> = new Map()

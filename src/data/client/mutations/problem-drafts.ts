@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm'
 
 import type { Database } from '@/services/database'
 
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import type { ProblemDraft } from '../queries/problem-drafts'
 import { problemDrafts, problems } from '../schema'
 
@@ -20,7 +20,7 @@ function setDirtyFlag(
 }
 
 export function deleteProblemDraft(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   draftId: string
 ): void {
   const deletedDrafts = database
@@ -33,7 +33,7 @@ export function deleteProblemDraft(
 }
 
 export function saveProblemDraft(
-  context: MutationContext,
+  context: TransactionContext,
   draft: Omit<ProblemDraft, 'updatedAt'>
 ): void {
   const { database, nowMs } = context

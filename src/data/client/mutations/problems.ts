@@ -9,7 +9,7 @@ import type { Database } from '@/services/database'
 
 import { insertRows } from './insert-rows'
 import { setProblemTags } from './tags'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { listHolds } from '../queries/holds'
 import { findProblem, listProblemNames } from '../queries/problems'
 import { getWall } from '../queries/walls'
@@ -42,7 +42,7 @@ function assertValidHolds(
 }
 
 function replaceChildRows(
-  context: MutationContext,
+  context: TransactionContext,
   problemId: string,
   { holds, rules, tagIds }: Pick<ProblemValues, 'holds' | 'rules' | 'tagIds'>
 ): void {
@@ -59,7 +59,7 @@ function replaceChildRows(
 
 /** Creates or replaces a problem with its holds, rules and tags, and returns its id. */
 export function saveProblem(
-  context: MutationContext,
+  context: TransactionContext,
   input: SaveProblemInput
 ): string {
   const { database, nowMs, createId } = context
@@ -84,7 +84,7 @@ export function saveProblem(
  * accepts deleted holds, so that a copy of such a problem can be repaired.
  */
 export function duplicateProblem(
-  context: MutationContext,
+  context: TransactionContext,
   originalId: string
 ): string {
   const { database, nowMs, createId } = context
@@ -106,7 +106,7 @@ export function duplicateProblem(
 
 /** Foreign keys delete the problem's holds, rules, tag links, draft and ascents. */
 export function deleteProblem(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   problemId: string
 ): void {
   database.delete(problems).where(eq(problems.id, problemId)).run()

@@ -2,11 +2,11 @@ import { eq, inArray } from 'drizzle-orm'
 
 import { shareCodeSchema } from '@/data/shared/share'
 
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { walls } from '../schema'
 
 export function setShareCode(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   wallId: string,
   shareCode: string
 ): void {
@@ -19,7 +19,7 @@ export function setShareCode(
 
 /** Marks the walls that have one of `shareCodes` as not shared. */
 export function clearShareCodes(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   shareCodes: string[]
 ): void {
   database

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm'
 import { normalizeTagName, tagNameSchema } from '@/data/shared/tag'
 
 import { insertRows } from './insert-rows'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { findTagByName } from '../queries/tags'
 import { problemTags, tags } from '../schema'
 
@@ -16,7 +16,7 @@ function createNameColumns(name: string): Omit<typeof tags.$inferInsert, 'id'> {
 
 /** Returns the id of the tag called `name`, which it creates if necessary. */
 export function createTag(
-  { database, createId }: MutationContext,
+  { database, createId }: TransactionContext,
   name: string
 ): string {
   const existingTag = findTagByName(database, name)
@@ -28,7 +28,7 @@ export function createTag(
 }
 
 export function renameTag(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   tagId: string,
   name: string
 ): void {
@@ -39,12 +39,15 @@ export function renameTag(
     .run()
 }
 
-export function deleteTag({ database }: MutationContext, tagId: string): void {
+export function deleteTag(
+  { database }: TransactionContext,
+  tagId: string
+): void {
   database.delete(tags).where(eq(tags.id, tagId)).run()
 }
 
 export function setProblemTags(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   problemId: string,
   tagIds: string[]
 ): void {

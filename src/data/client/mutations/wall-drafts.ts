@@ -19,7 +19,7 @@ import {
   updateWall,
   updateWallAttributes
 } from './walls'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { listHolds } from '../queries/holds'
 import { getWall } from '../queries/walls'
 import { holds, problemDrafts, problems, walls } from '../schema'
@@ -46,7 +46,7 @@ function createUncroppedValues(
 
 /** Starts a draft at the crop step, and returns its wall id. */
 export function createWallDraft(
-  { database, nowMs, createId }: MutationContext,
+  { database, nowMs, createId }: TransactionContext,
   photo: WallPhoto
 ): string {
   const id = createId()
@@ -59,7 +59,7 @@ export function createWallDraft(
 }
 
 export function setWizardStep(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   wizardStep: WizardStep
 ): void {
@@ -68,7 +68,7 @@ export function setWizardStep(
 
 /** Deletes the draft's holds, which were marked on the previous photo. */
 export function replaceDraftPhoto(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   photo: WallPhoto
 ): void {
@@ -78,7 +78,7 @@ export function replaceDraftPhoto(
 
 /** `photo` is the draft's source photo cropped to `crop`. Markers stay on their holds. */
 export function completeCropStep(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   photo: FramedPhoto,
   crop: Rect
@@ -96,7 +96,7 @@ export function completeCropStep(
 }
 
 export function completeAttributesStep(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   attributes: WallAttributes
 ): void {
@@ -105,7 +105,7 @@ export function completeAttributesStep(
 }
 
 export function finishWallDraft(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   wallHolds: Hold[]
 ): void {
@@ -114,7 +114,7 @@ export function finishWallDraft(
 }
 
 /** Turns a wall back into a draft that has only its attributes and its photo. */
-export function resetWall(context: MutationContext, wallId: string): void {
+export function resetWall(context: TransactionContext, wallId: string): void {
   const { database, nowMs } = context
   const { imageUri, thumbnailUri, imageW, imageH } = getWall(database, wallId)
   for (const table of [problemDrafts, problems, holds]) {

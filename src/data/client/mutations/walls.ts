@@ -17,7 +17,7 @@ import {
 } from '@/lib/geometry/photo-alignment'
 
 import { saveHolds, updateHold } from './holds'
-import type { MutationContext } from '../data-store'
+import type { TransactionContext } from '../data-store'
 import { listDeletedHolds, listHolds } from '../queries/holds'
 import { listProblemDrafts } from '../queries/problem-drafts'
 import { getWall } from '../queries/walls'
@@ -29,7 +29,7 @@ export interface FramedPhoto extends WallPhoto {
 }
 
 export function updateWall(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   wallId: string,
   values: Partial<Omit<Wall, 'id'>>
 ): void {
@@ -39,7 +39,7 @@ export function updateWall(
 }
 
 export function updateWallAttributes(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   attributes: WallAttributes
 ): void {
@@ -47,7 +47,7 @@ export function updateWallAttributes(
 }
 
 function alignProblemRules(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   wallId: string,
   { alignRule }: PhotoAlignment
 ): void {
@@ -68,7 +68,7 @@ function alignProblemRules(
 }
 
 function alignDraftRules(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   wallId: string,
   { alignRule }: PhotoAlignment
 ): void {
@@ -83,7 +83,7 @@ function alignDraftRules(
 
 /** Keeps every hold and drawn path at its position on the wall. */
 export function replaceWallPhoto(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   photo: FramedPhoto
 ): void {
@@ -107,7 +107,7 @@ interface WallEdits {
 }
 
 export function saveWallEdits(
-  context: MutationContext,
+  context: TransactionContext,
   wallId: string,
   { holds, photo }: WallEdits
 ): void {
@@ -120,7 +120,7 @@ export function saveWallEdits(
 
 /** Foreign keys delete the wall's holds, problems, problem drafts and ascents. */
 export function deleteWall(
-  { database }: MutationContext,
+  { database }: TransactionContext,
   wallId: string
 ): void {
   database.delete(walls).where(eq(walls.id, wallId)).run()

@@ -4,9 +4,9 @@ import { View } from 'react-native'
 
 import { AscentRow } from '@/components/ascents/ascent-row'
 import { GradeBadge } from '@/components/grade-badge'
+import { GroupHeading } from '@/components/group-heading'
 import { ListSection } from '@/components/list-section'
 import { useStackNavigation } from '@/components/navigation/routes'
-import { SectionHeader } from '@/components/section-header'
 import { useFormatters } from '@/components/use-formatters'
 import { useDatabaseQuery } from '@/data/client/data-store-context'
 import { listLogbookEntries } from '@/data/client/queries/ascents'
@@ -41,7 +41,7 @@ export function LogbookDay({
 
   return (
     <View className="w-full max-w-2xl self-center px-4 py-3">
-      <SectionHeader
+      <GroupHeading
         title={formatDay(date, today)}
         detail={details.join(' · ')}
       />

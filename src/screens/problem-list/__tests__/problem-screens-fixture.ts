@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native'
+import { eq } from 'drizzle-orm'
 
 import type { DataStore } from '@/data/client/data-store'
+import { holds } from '@/data/client/schema'
 import type { Services } from '@/services/services'
+import { createProblemHolds } from '@/test/factories'
 import { createMemorySettingsStorage } from '@/test/memory-storage'
 import { renderApp } from '@/test/render-app'
 import { pressText } from '@/test/screen-actions'
@@ -61,4 +64,14 @@ export function listProblemNames() {
   return screen
     .queryAllByTestId('problem-name')
     .map(name => name.props.children)
+}
+
+export function insertProblemWithDeletedHold(store: DataStore) {
+  insertTestProblem(store, {
+    name: 'Broken',
+    holds: createProblemHolds({ start: ['a1'], end: ['a9'] })
+  })
+  store.runMutation(({ database }) =>
+    database.update(holds).set({ deletedAt: 1 }).where(eq(holds.id, 'a1')).run()
+  )
 }

@@ -3,8 +3,8 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { GroupHeading } from '@/components/group-heading'
 import { useStackNavigation } from '@/components/navigation/routes'
-import { SectionHeader } from '@/components/section-header'
 import { useFormatters } from '@/components/use-formatters'
 import { useToday } from '@/components/use-today'
 import type { SortMode } from '@/data/shared/problem-list'
@@ -86,7 +86,7 @@ export function ProblemSections({
       renderItem={({ item }) => (
         <View className="w-full max-w-2xl self-center px-4">
           {item.type === 'header' ? (
-            <SectionHeader
+            <GroupHeading
               title={getSectionTitle(item.firstProblem)}
               detail={String(item.problemCount)}
             />

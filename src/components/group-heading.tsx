@@ -3,16 +3,16 @@ import { Text, View } from 'react-native'
 
 import { SectionTitle } from './list-section'
 
-interface SectionHeaderProps {
+interface GroupHeadingProps {
   title: string
   /** Shown at the end of the line. */
   detail: string
 }
 
-export function SectionHeader({
+export function GroupHeading({
   title,
   detail
-}: SectionHeaderProps): ReactElement {
+}: GroupHeadingProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-between pb-2">
       <SectionTitle title={title} />
