@@ -3,6 +3,7 @@ input,
 textarea {
   outline: none;
   min-width: 0;
+  resize: none;
 }
 
 /* HeroUI hides the text field above a code's digit boxes only on iOS and Android. */
@@ -18,4 +19,11 @@ div:has(> h1[aria-level]) {
 div:has(> h1[aria-level]) + div,
 div:has(+ div > h1[aria-level]) {
   min-width: max-content;
+}
+
+/* A phone has one system font. On Linux, the navigator's system-ui differs from react-native-web's. */
+[style*='system-ui'] {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif !important;
 }
