@@ -1,18 +1,10 @@
-import { count, eq, getTableColumns, type SQL, sql } from 'drizzle-orm'
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
+import { count, eq, getTableColumns, sql } from 'drizzle-orm'
 
 import type { BackupProblem, WallEntry } from '@/data/shared/backup'
 import type { Database } from '@/services/database'
 
-import {
-  ascents,
-  genRules,
-  holds,
-  problemDrafts,
-  problemHolds,
-  problems,
-  problemTags
-} from '../schema'
+import { aggregateRows, PROBLEM_COLUMNS } from './problem-columns'
+import { ascents, holds, problemDrafts, problems } from '../schema'
 
 /** Returns current and removed holds, in insertion order. */
 export function listBackupHolds(
@@ -41,17 +33,6 @@ export function listBackupDrafts(
     .all()
 }
 
-/** Aggregates a problem's rows of `table` in SQLite, which is far faster than Drizzle's row mapping. */
-function aggregateRows<Key extends keyof BackupProblem>(
-  table: SQLiteTable,
-  element: SQL
-): SQL<BackupProblem[Key]> {
-  return sql`(
-    select json_group_array(${element} order by rowid)
-    from ${table} where problemId = ${problems}.id
-  )`.mapWith(JSON.parse)
-}
-
 /** Returns one page of a wall's problems with all their child rows, in insertion order. */
 export function listBackupProblems(
   database: Database,
@@ -59,20 +40,11 @@ export function listBackupProblems(
   offset: number,
   limit: number
 ): BackupProblem[] {
-  const { wallId: wallIdColumn, dirty, ...columns } = getTableColumns(problems)
+  const { wallId: wallIdColumn, ...columns } = PROBLEM_COLUMNS
   return database
     .select({
       ...columns,
-      holds: aggregateRows<'holds'>(
-        problemHolds,
-        sql`json_object('holdId', holdId, 'role', role)`
-      ),
-      rules: aggregateRows<'rules'>(
-        genRules,
-        sql`json_object('kind', kind, 'payload', json(payload))`
-      ),
-      tagIds: aggregateRows<'tagIds'>(problemTags, sql`tagId`),
-      ascents: aggregateRows<'ascents'>(
+      ascents: aggregateRows<BackupProblem['ascents'][number]>(
         ascents,
         sql`json_object(
           'date', date, 'attempts', attempts, 'result', result,

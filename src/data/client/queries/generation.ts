@@ -1,11 +1,11 @@
 import { and, eq, ne, sql } from 'drizzle-orm'
 
-import type { ProblemHold } from '@/data/shared/problem'
 import { createWallLayout } from '@/lib/geometry/wall-layout'
 import { getWallGradeOffset } from '@/lib/grading/wall-grade-offset'
 import type { Database } from '@/services/database'
 
 import { listHolds } from './holds'
+import { PROBLEM_COLUMNS } from './problem-columns'
 import { findWall } from './walls'
 import { problemHolds, problems } from '../schema'
 
@@ -30,19 +30,11 @@ export function computeWallGradeOffset(
   const wall = findWall(database, wallId)
   if (!wall) return 0
 
+  const { grade, isGradeManual, holds } = PROBLEM_COLUMNS
   const gradedProblems = database
-    .select({
-      grade: problems.grade,
-      isGradeManual: problems.isGradeManual,
-      holds:
-        sql`json_group_array(json_object('holdId', ${holdId}, 'role', ${role}))`.mapWith(
-          (json: string): ProblemHold[] => JSON.parse(json)
-        )
-    })
+    .select({ grade, isGradeManual, holds })
     .from(problems)
-    .innerJoin(problemHolds, eq(problemId, problems.id))
-    .where(and(eq(problems.wallId, wallId), eq(problems.isGradeManual, true)))
-    .groupBy(problems.id)
+    .where(and(eq(problems.wallId, wallId), eq(isGradeManual, true)))
     .all()
   const layout = createWallLayout(wall, listHolds(database, wallId))
   return getWallGradeOffset(layout, gradedProblems)
