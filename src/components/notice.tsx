@@ -1,10 +1,11 @@
 import { cn, type ThemeColor } from 'heroui-native'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
-import { AccessibilityInfo, Text, View } from 'react-native'
+import { type ReactElement, type ReactNode } from 'react'
+import { Text, View } from 'react-native'
 
 import { Icon } from './icon'
 import type { IconName } from './icon-symbols'
 import { MAX_CONTROL_FONT_SCALE } from './text-scale'
+import { useAnnouncement } from './use-announcement'
 
 const SEVERITY_STYLES = {
   info: { icon: 'info', color: 'muted', className: 'bg-default' },
@@ -34,9 +35,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const style = SEVERITY_STYLES[severity]
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title)
-  }, [title])
+  useAnnouncement(title)
 
   return (
     <View

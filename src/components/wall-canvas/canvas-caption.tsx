@@ -1,15 +1,11 @@
 import { cn } from 'heroui-native'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
-import {
-  AccessibilityInfo,
-  Text,
-  useWindowDimensions,
-  View
-} from 'react-native'
+import { type ReactElement, type ReactNode } from 'react'
+import { Text, useWindowDimensions, View } from 'react-native'
 
 import { clampToRange } from '@/lib/geometry/clamp'
 
 import { MAX_CONTROL_FONT_SCALE } from '../text-scale'
+import { useAnnouncement } from '../use-announcement'
 
 /** One line of title and two lines of hint. */
 const CAPTION_HEIGHT_PT = 52
@@ -52,9 +48,7 @@ export function CanvasCaption({
   const severityClass = severity && SEVERITY_CLASSES[severity]
   const errorTitle = severity === 'error' ? title : null
 
-  useEffect(() => {
-    if (errorTitle) AccessibilityInfo.announceForAccessibility(errorTitle)
-  }, [errorTitle])
+  useAnnouncement(errorTitle)
 
   return (
     <CaptionRow>

@@ -1,13 +1,9 @@
 import { cn } from 'heroui-native'
-import { type ReactElement, useEffect } from 'react'
-import {
-  AccessibilityInfo,
-  Text,
-  useWindowDimensions,
-  View
-} from 'react-native'
+import { type ReactElement } from 'react'
+import { Text, useWindowDimensions, View } from 'react-native'
 
 import { MAX_CONTROL_FONT_SCALE } from '@/components/text-scale'
+import { useAnnouncement } from '@/components/use-announcement'
 import { type Formatters, useFormatters } from '@/components/use-formatters'
 import { MAX_NAME_LENGTH } from '@/data/shared/limits'
 import { t } from '@/lib/i18n'
@@ -98,9 +94,7 @@ export function StatusLines({
     )
     .join(' ')
 
-  useEffect(() => {
-    if (errorText) AccessibilityInfo.announceForAccessibility(errorText)
-  }, [errorText])
+  useAnnouncement(errorText)
 
   if (errorText) {
     return (
