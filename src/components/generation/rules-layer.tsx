@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import type { GenRule } from '@/data/shared/gen-rule'
 import type { Hold } from '@/data/shared/wall'
+import { resolveHolds } from '@/lib/geometry/wall-layout'
 import { filterRules, findRule } from '@/lib/problem/rules'
 
 import { HoldMarker } from '../wall-canvas/hold-marker'
@@ -27,8 +28,9 @@ export function RulesLayer({
     holdId: payload.holdId,
     role: payload.role ?? ('hand' as const)
   }))
-  const excludedHolds = filterRules(rules, 'excludeHold').flatMap(
-    ({ payload }) => holdsById.get(payload.holdId) ?? []
+  const excludedHolds = resolveHolds(
+    holdsById,
+    filterRules(rules, 'excludeHold').map(rule => rule.payload)
   )
 
   return (

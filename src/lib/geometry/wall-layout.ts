@@ -31,3 +31,11 @@ export function createWallLayout(
     holdsById: new Map(surfaceHolds.map(hold => [hold.id, hold]))
   }
 }
+
+/** Returns the holds that `references` name, without those absent from `holdsById`. */
+export function resolveHolds(
+  holdsById: ReadonlyMap<string, Hold>,
+  references: { holdId: string }[]
+): Hold[] {
+  return references.flatMap(({ holdId }) => holdsById.get(holdId) ?? [])
+}

@@ -2,6 +2,7 @@ import { MIN_HOLD_COUNT } from '@/data/shared/limits'
 import type { Hold, WallGeometry } from '@/data/shared/wall'
 import {
   END_ZONE_FRACTION,
+  isHandHold,
   START_ZONE_FRACTION
 } from '@/lib/generation/search-space'
 import { createWallLayout } from '@/lib/geometry/wall-layout'
@@ -16,7 +17,7 @@ export function getHoldHint(
   if (holds.length < MIN_HOLD_COUNT) return null
 
   const heightFractions = createWallLayout(wall, holds)
-    .holds.filter(hold => hold.defaultType !== 'foot')
+    .holds.filter(isHandHold)
     .map(hold => hold.positionM.y / wall.heightM)
   if (Math.min(...heightFractions) > START_ZONE_FRACTION) {
     return 'EMPTY_START_ZONE'

@@ -5,6 +5,7 @@ import { ProblemLayer } from '@/components/wall-canvas/problem-layer'
 import { WallCanvas } from '@/components/wall-canvas/wall-canvas'
 import type { WallData } from '@/data/client/use-wall'
 import type { Problem } from '@/data/shared/problem'
+import { resolveHolds } from '@/lib/geometry/wall-layout'
 import { t } from '@/lib/i18n'
 
 /** Leaves room to zoom into a very wide photo. A fraction of the window's width. */
@@ -29,9 +30,7 @@ export function ProblemWall({
         holds={[...holds, ...deletedHolds]}
         focus={{
           key: problem.id,
-          holds: problem.holds.flatMap(
-            ({ holdId }) => layout.holdsById.get(holdId) ?? []
-          )
+          holds: resolveHolds(layout.holdsById, problem.holds)
         }}
         accessibilityLabel={t('problemDetail.wallLabel', {
           name: problem.name

@@ -10,6 +10,7 @@ import { WallCanvas } from '@/components/wall-canvas/wall-canvas'
 import { moveNumbersSetting } from '@/data/client/settings/generation-settings'
 import { useSetting } from '@/data/client/settings/settings-context'
 import { findHoldAtPoint } from '@/lib/geometry/hit-test'
+import { resolveHolds } from '@/lib/geometry/wall-layout'
 import { t } from '@/lib/i18n'
 
 import { BADGE_FONT_SIZE_PT, LabelBadge } from './label-badge'
@@ -82,9 +83,7 @@ export function EditorCanvas({
       accessibilityLabel={t('editor.canvasLabel')}
       focus={{
         key: editor.problemId,
-        holds: editor.values.holds.flatMap(
-          ({ holdId }) => layout.holdsById.get(holdId) ?? []
-        )
+        holds: resolveHolds(layout.holdsById, editor.values.holds)
       }}
       onTap={handleTap}
     >
